@@ -1,12 +1,13 @@
 // The app imports only the types of this module. Tests validate the bundled JSON with the schemas.
 import * as v from "valibot";
+import { icons } from "../icons/icons";
+import type { IconName } from "../icons/icons";
 import { GRADES, LEVELS, TERMS, TYPE_CODES } from "./vocabulary";
 
 const Id = v.pipe(v.string(), v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/));
 const Text = v.pipe(v.string(), v.nonEmpty());
 const Texts = v.pipe(v.array(Text), v.nonEmpty());
-/** A lucide icon name. */
-const Icon = Id;
+const Icon = v.picklist(Object.keys(icons) as IconName[]);
 const TypeCode = v.picklist(TYPE_CODES);
 
 const OptionSchema = v.strictObject({
@@ -129,7 +130,7 @@ export const EducationRouteSchema = v.strictObject({
   training: Text,
   entry: Text,
   duration: Text,
-  /** Typical years from the end of basic education to the first job. Orders routes by length. */
+  /** Typical years of schooling and training after basic education. Orders routes by length. */
   totalYears: v.number(),
   /** Suggested plan steps. They can use `{field}`, `{subjects}` and `{occupation}`. */
   planSteps: v.array(
