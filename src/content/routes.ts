@@ -1,0 +1,18 @@
+import { createLookup } from "../domain/collections";
+import type { EducationRoute, Occupation } from "../domain/content-schemas";
+import routesJson from "./routes.json";
+
+export const educationRoutes = routesJson as readonly EducationRoute[];
+const getRouteById = createLookup(educationRoutes, "id", "educationRouteId");
+
+/** The occupation's route, with its field of study written into the three steps. */
+export function getEducationRoute({ educationRouteId, studyField }: Occupation): EducationRoute {
+  const route = getRouteById(educationRouteId);
+  const fillField = (template: string): string => template.replaceAll("{field}", studyField);
+  return {
+    ...route,
+    track: fillField(route.track),
+    training: fillField(route.training),
+    entry: fillField(route.entry),
+  };
+}
