@@ -1,6 +1,5 @@
 import { View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
-
 import { HUES, useColors } from "./theme";
 
 /** A decorative square of `size` points: the compass needle in a ring of the six type colors. */

@@ -78,6 +78,14 @@ export const MIN_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 640;
 export const MOTION_DURATION_MS = 250;
 
+/** The page's padded column, centered on a tablet. */
+export const contentColumn = {
+  width: "100%",
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: "center",
+  paddingHorizontal: spacing.page,
+} as const;
+
 /** One family per weight, by PostScript name: `fontWeight` falls back to the system font. */
 export const fonts = {
   regular: "ReadexPro-Regular",

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { G } from "react-native-svg";
-
 import { useColors } from "../theme";
 import { BridgeScene } from "./stages/BridgeScene";
 import { CompassScene } from "./stages/CompassScene";

@@ -1,6 +1,5 @@
 import { View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
-
 import { useColors } from "../theme";
 import {
   CelebrationScene,

@@ -1,8 +1,8 @@
 "use no memo"; // Memoization would triple the bytecode of these static shapes.
 
 import { Circle, Path, Rect } from "react-native-svg";
-
-import { Icon, Line, Star, type SceneProps } from "./shapes";
+import { Icon, Line, Star } from "./shapes";
+import type { SceneProps } from "./shapes";
 
 export function SearchScene({ colors }: SceneProps) {
   const { orange, blue, primary } = colors.tints;

@@ -1,8 +1,8 @@
 "use no memo"; // Memoization would triple the bytecode of these static shapes.
 
 import { Path } from "react-native-svg";
-
-import { Cloud, Icon, Line, Walker, type SceneProps } from "../shapes";
+import { Cloud, Icon, Line, Walker } from "../shapes";
+import type { SceneProps } from "../shapes";
 
 export function BridgeScene({ colors }: SceneProps) {
   const { orange, blue, purple, green } = colors.tints;

@@ -1,8 +1,8 @@
 "use no memo"; // Memoization would triple the bytecode of these static shapes.
 
 import { Circle, G, Path, Rect } from "react-native-svg";
-
-import { Icon, type SceneProps } from "../shapes";
+import { Icon } from "../shapes";
+import type { SceneProps } from "../shapes";
 
 export function CompassScene({ colors }: SceneProps) {
   const { orange, blue, purple, pink, gold, green, primary } = colors.tints;

@@ -1,8 +1,8 @@
 "use no memo"; // Memoization would triple the bytecode of these static shapes.
 
 import { Circle, G, Path } from "react-native-svg";
-
-import { Bust, Line, Star, type SceneProps } from "../shapes";
+import { Bust, Line, Star } from "../shapes";
+import type { SceneProps } from "../shapes";
 
 export function HobbiesScene({ colors }: SceneProps) {
   const { orange, blue, purple, pink, gold, green, primary } = colors.tints;

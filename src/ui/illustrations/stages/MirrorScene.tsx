@@ -1,8 +1,8 @@
 "use no memo"; // Memoization would triple the bytecode of these static shapes.
 
 import { Path } from "react-native-svg";
-
-import { Bust, Icon, Line, Star, type SceneProps } from "../shapes";
+import { Bust, Icon, Line, Star } from "../shapes";
+import type { SceneProps } from "../shapes";
 
 export function MirrorScene({ colors }: SceneProps) {
   const { orange, blue, purple, pink, gold, primary } = colors.tints;

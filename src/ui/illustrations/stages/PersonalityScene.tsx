@@ -1,8 +1,8 @@
 "use no memo"; // Memoization would triple the bytecode of these static shapes.
 
 import { G, Path } from "react-native-svg";
-
-import { Bust, Cloud, Icon, Line, Star, Tree, type SceneProps } from "../shapes";
+import { Bust, Cloud, Icon, Line, Star, Tree } from "../shapes";
+import type { SceneProps } from "../shapes";
 
 export function PersonalityScene({ colors }: SceneProps) {
   const { orange, blue, purple, pink, green } = colors.tints;

@@ -1,8 +1,8 @@
 "use no memo"; // Memoization would triple the bytecode of these static shapes.
 
 import { G, Path } from "react-native-svg";
-
-import { Cloud, Icon, Line, Tree, Walker, type SceneProps } from "../shapes";
+import { Cloud, Icon, Line, Tree, Walker } from "../shapes";
+import type { SceneProps } from "../shapes";
 
 export function RoadScene({ colors }: SceneProps) {
   const { orange, blue, purple, pink, green } = colors.tints;

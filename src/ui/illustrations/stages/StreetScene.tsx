@@ -1,8 +1,8 @@
 "use no memo"; // Memoization would triple the bytecode of these static shapes.
 
 import { Circle, Path } from "react-native-svg";
-
-import { Cloud, Line, Tree, type SceneProps } from "../shapes";
+import { Cloud, Line, Tree } from "../shapes";
+import type { SceneProps } from "../shapes";
 
 export function StreetScene({ colors }: SceneProps) {
   const { orange, blue, pink, gold, green, primary } = colors.tints;

@@ -1,8 +1,8 @@
 "use no memo"; // Memoization would triple the bytecode of these static shapes.
 
 import { Circle, G, Path } from "react-native-svg";
-
-import { Cloud, Icon, Line, Star, Tree, Walker, type SceneProps } from "../shapes";
+import { Cloud, Icon, Line, Star, Tree, Walker } from "../shapes";
+import type { SceneProps } from "../shapes";
 
 export function TargetScene({ colors }: SceneProps) {
   const { orange, blue, purple, pink, gold, green } = colors.tints;

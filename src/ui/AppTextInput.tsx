@@ -1,0 +1,52 @@
+// oxlint-disable-next-line no-restricted-imports -- This is the wrapper.
+import { StyleSheet, TextInput } from "react-native";
+import type { TextInputProps } from "react-native";
+import { useFont } from "./AppText";
+import { radii, useColors } from "./theme";
+
+interface Props extends TextInputProps {
+  label: string;
+  invalid?: boolean;
+}
+
+export function AppTextInput({ label, invalid, multiline, style, ...inputProps }: Props) {
+  const colors = useColors();
+  const { maxFontSizeMultiplier, lineHeight, ...font } = useFont("body");
+  return (
+    <TextInput
+      aria-label={label}
+      accessibilityLanguage="ar"
+      multiline={multiline}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      placeholderTextColor={colors.textSecondary}
+      // Autofill services can copy a field's text off the device.
+      autoComplete="off"
+      importantForAutofill="no"
+      style={[
+        styles.input,
+        font,
+        // A lineHeight misaligns the text of a single-line input.
+        multiline && { lineHeight, minHeight: lineHeight * 2 + 24, textAlignVertical: "top" },
+        {
+          color: colors.text,
+          backgroundColor: colors.surface,
+          borderColor: invalid ? colors.tints.error.solid : colors.inputBorder,
+        },
+        style,
+      ]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: radii.input,
+    textAlign: "right",
+    writingDirection: "rtl",
+  },
+});

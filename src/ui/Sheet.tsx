@@ -1,0 +1,97 @@
+import type { ReactNode } from "react";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Heading } from "./AppText";
+import { IconButton } from "./Button";
+import { Column, Row } from "./Flex";
+import { useEntranceStyle } from "./motion";
+import { ScrollToViewContext } from "./scroll";
+import { TapGuard } from "./TapGuard";
+import { MAX_CONTENT_WIDTH, radii, spacing, useColors } from "./theme";
+
+const text = { close: "إغلاق" };
+
+const SLIDE_IN = { from: { transform: [{ translateY: 320 }] } };
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** The children scroll themselves, and the sheet keeps its full height while they change. */
+  hasList?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet({ title, onClose, footer, hasList, children }: Props) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const entranceStyle = useEntranceStyle(SLIDE_IN);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <TapGuard style={{ flex: 1, direction: "rtl", backgroundColor: colors.backdrop }}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: insets.top + spacing.page }]}
+        >
+          <Animated.View
+            style={[
+              styles.sheet,
+              hasList && styles.fullHeight,
+              {
+                backgroundColor: hasList ? colors.background : colors.surface,
+                paddingBottom: insets.bottom,
+              },
+              entranceStyle,
+            ]}
+          >
+            <Row style={styles.header}>
+              <Heading fill>{title}</Heading>
+              <IconButton icon="x" label={text.close} onPress={onClose} />
+            </Row>
+            <ScrollToViewContext value={null}>
+              {hasList ? (
+                <View style={styles.fullHeight}>{children}</View>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                  {children}
+                </ScrollView>
+              )}
+            </ScrollToViewContext>
+            {footer && (
+              <Column gap={8} style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </TapGuard>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: "center",
+    overflow: "hidden",
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+  },
+  fullHeight: { flex: 1 },
+  header: { padding: spacing.page, paddingBottom: spacing.gap },
+  body: { gap: spacing.page, paddingHorizontal: spacing.page, paddingBottom: spacing.page },
+  footer: { paddingHorizontal: spacing.page, paddingTop: 4, paddingBottom: spacing.gap },
+});
