@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { NativeModules, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-
 import { DOUBLE_TAP_INTERVAL_MS } from "../ui/TapGuard";
 import { PhoneDatePicker } from "./PhoneDatePicker";
 import type { DatePickerProps } from "./services";

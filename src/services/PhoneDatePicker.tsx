@@ -1,7 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
-
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
 import type { DatePickerProps } from "./services";

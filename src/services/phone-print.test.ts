@@ -1,5 +1,4 @@
 import { printAsync } from "expo-print";
-
 import { printHtml } from "./phone-print";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));

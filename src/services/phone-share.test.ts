@@ -1,5 +1,4 @@
 import { Share } from "react-native";
-
 import { shareText } from "./phone-share";
 
 const shareSpy = jest.spyOn(Share, "share");

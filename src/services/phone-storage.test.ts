@@ -1,6 +1,5 @@
 import { createMMKV, deleteMMKV } from "react-native-mmkv";
 import type * as MmkvModule from "react-native-mmkv";
-
 import { createPhoneStorage } from "./phone-storage";
 
 jest.mock("react-native-nitro-modules", () => ({}));
@@ -52,6 +51,14 @@ test("retries a failed open on the next call", () => {
   failNextOpen();
   expect(() => storage.getString("profile")).toThrow("Failed to create MMKV instance!");
   expect(storage.getString("profile")).toBe("ليلى");
+});
+
+test("throws on the first read of a file that failed to open", () => {
+  const { mmkv, storage } = setUpStorage();
+  jest.spyOn(mmkv, "set").mockImplementation(() => {
+    throw new Error('Failed to set value for key "probe"!');
+  });
+  expect(() => storage.getString("profile")).toThrow("Failed to set value");
 });
 
 test("throws when a write fails", () => {

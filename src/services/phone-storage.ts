@@ -1,6 +1,5 @@
 import { createMMKV } from "react-native-mmkv";
 import type { MMKV } from "react-native-mmkv";
-
 import type { KeyValueStorage } from "./services";
 
 /** The largest memory page on Android and iOS. */
@@ -17,13 +16,23 @@ function eraseFile(mmkv: MMKV): void {
   mmkv.clearAll();
 }
 
+function openFile(): MMKV {
+  // The default strategy discards every key when the file's checksum does not match.
+  const mmkv = createMMKV({ id: "bawsalati", recoveryStrategy: "recover-on-error" });
+  // A file that failed to open reads as empty, like a new one. Only a write throws.
+  if (mmkv.length === 0) {
+    mmkv.set("probe", "1");
+    mmkv.remove("probe");
+  }
+  return mmkv;
+}
+
 export function createPhoneStorage(): KeyValueStorage {
   let instance: MMKV | undefined;
 
   // Opens on first use, so that a failure reaches the caller and the next call retries.
   function getInstance(): MMKV {
-    // The default strategy discards every key when the file's checksum does not match.
-    instance ??= createMMKV({ id: "bawsalati", recoveryStrategy: "recover-on-error" });
+    instance ??= openFile();
     return instance;
   }
 
