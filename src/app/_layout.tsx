@@ -1,0 +1,2 @@
+export { ErrorBoundary } from "../layout/FailureScreen";
+export { RootLayout as default } from "../layout/RootLayout";

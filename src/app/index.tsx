@@ -1,0 +1,1 @@
+export { StageMapScreen as default } from "../screens/stage-map/StageMapScreen";

@@ -1,0 +1,1 @@
+export { OccupationScreen as default } from "../../screens/occupation/OccupationScreen";

@@ -1,0 +1,1 @@
+export { OccupationBrowserScreen as default } from "../../screens/occupation-browser/OccupationBrowserScreen";

@@ -1,0 +1,1 @@
+export { ScaleHistoryScreen as default } from "../../screens/scale-result/ScaleHistoryScreen";

@@ -1,0 +1,1 @@
+export { ScaleResultScreen as default } from "../../screens/scale-result/ScaleResultScreen";

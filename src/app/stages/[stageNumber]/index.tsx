@@ -1,0 +1,1 @@
+export { StageIntroScreen as default } from "../../../screens/stage-intro/StageIntroScreen";

@@ -1,0 +1,1 @@
+export { StageSummaryScreen as default } from "../../../screens/stage-summary/StageSummaryScreen";

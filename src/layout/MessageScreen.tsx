@@ -1,0 +1,19 @@
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import type { EmptyStateProps } from "../ui/EmptyState";
+import { Header } from "./Header";
+import { Screen } from "./Screen";
+
+interface Props extends EmptyStateProps {
+  actionTitle: string;
+  onAction: () => void;
+}
+
+/** A screen with a picture, a sentence and one action. */
+export function MessageScreen({ actionTitle, onAction, ...emptyStateProps }: Props) {
+  return (
+    <Screen header={<Header />} footer={<Button title={actionTitle} onPress={onAction} />}>
+      <EmptyState {...emptyStateProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { useActions, useAppState } from "../state/hooks";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { FADE_IN, useEntranceStyle } from "../ui/motion";
+import { contentColumn, radii, useColors } from "../ui/theme";
+import { Touchable } from "../ui/Touchable";
+import { useAnnouncement } from "../ui/use-announcement";
+
+const TIMEOUT_MS = 4000;
+const TIMEOUT_WITH_ACTION_MS = 8000;
+
+export function ToastHost() {
+  const toast = useAppState((state) => state.toast);
+  const { hideToast } = useActions();
+  const colors = useColors();
+  const entranceStyle = useEntranceStyle(FADE_IN);
+  useAnnouncement(toast?.message);
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, toast.action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
+  if (!toast) return null;
+  const { message, icon, action } = toast;
+  return (
+    <View style={contentColumn}>
+      <Animated.View style={[styles.toast, { backgroundColor: colors.text }, entranceStyle]}>
+        <Icon name={icon} color={colors.background} />
+        <AppText
+          role="alert"
+          aria-live="polite"
+          color={colors.background}
+          fill
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <AppText variant="label" color={colors.tints.primary.container}>
+              {action.title}
+            </AppText>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    marginVertical: 6,
+    paddingHorizontal: 14,
+    borderRadius: radii.button,
+  },
+  message: { paddingVertical: 12 },
+  action: { alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,21 @@
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import { Fragment } from "react";
+import type { ComponentType, ReactNode } from "react";
+import { ServicesContext } from "./services/services";
+import type { Services } from "./services/services";
+
+const routes = require.context("./app");
+
+export function registerApp(
+  services: Services,
+  Wrapper: ComponentType<{ children: ReactNode }> = Fragment,
+): void {
+  registerRootComponent(() => (
+    <ServicesContext value={services}>
+      <Wrapper>
+        <ExpoRoot context={routes} />
+      </Wrapper>
+    </ServicesContext>
+  ));
+}

@@ -1,0 +1,142 @@
+import { useState } from "react";
+import {
+  getGoalFields,
+  getUnmetParts,
+  isGoalValid,
+  SMART_PARTS,
+  SMART_TEXT_PARTS,
+} from "../../domain/goals";
+import type { SmartPart } from "../../domain/goals";
+import { LIMITS } from "../../domain/records";
+import type { Goal } from "../../domain/records";
+import { formatFraction } from "../../i18n/format";
+import { isBlank } from "../../i18n/normalize";
+import { Header } from "../../layout/Header";
+import { goBack } from "../../layout/navigation";
+import { Screen } from "../../layout/Screen";
+import { useServices } from "../../services/services";
+import { useActions } from "../../state/hooks";
+import { useDraft } from "../../state/use-draft";
+import { AppText } from "../../ui/AppText";
+import { Button } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { Tag } from "../../ui/Tag";
+import { TextField } from "../../ui/TextField";
+import { DraftNotice } from "../shared/DraftNotice";
+import { formatGoalStatement } from "../shared/goal-text";
+import { SMART_LABELS } from "../shared/labels";
+import { SmartChecklist } from "../shared/SmartChecklist";
+import { TargetDateField } from "./TargetDateField";
+
+const text = {
+  newTitle: "هدف جديد",
+  editTitle: "تعديل الهدف",
+  metCount: (count: number) => `المعايير: ${formatFraction(count, SMART_PARTS.length)}`,
+  textMissing: "أكتب هدفي أولًا.",
+  statement: "هدفي في جملة واحدة",
+  statementPlaceholder: "تظهر الجملة هنا حين أكتب هدفي.",
+  save: "أحفظ الهدف",
+  saved: "حُفظ الهدف",
+  savedWithWarning: (parts: SmartPart[]) =>
+    `حُفظ الهدف، وينقصه: ${parts.map((part) => SMART_LABELS[part]).join("، ")}`,
+};
+
+const FIELDS = {
+  text: {
+    label: "هدفي",
+    hint: "ما الذي أريد الوصول إليه؟",
+    placeholder: "مثال: أتقوّى في الرياضيات",
+  },
+  specific: {
+    label: SMART_LABELS.specific,
+    hint: "ماذا سأفعل بالضبط؟",
+    placeholder: "مثال: أحل خمس مسائل جبر كل يوم",
+  },
+  measurable: {
+    label: SMART_LABELS.measurable,
+    hint: "كيف أعرف أنني وصلت؟",
+    placeholder: "مثال: أنال 16 من 20 في الامتحان",
+  },
+  achievable: {
+    label: SMART_LABELS.achievable,
+    hint: "ما الذي يجعله ممكنًا في ظروفي؟",
+    placeholder: "مثال: عندي الكتاب ونصف ساعة كل مساء",
+  },
+  relevant: {
+    label: SMART_LABELS.relevant,
+    hint: "كيف يقرّبني من مهنتي؟",
+    placeholder: "مثال: أحتاج إلى الحساب في مهنة الكهرباء",
+  },
+};
+
+export function GoalEditor({ goal }: { goal?: Goal }) {
+  const { getNow } = useServices();
+  const { saveGoal, showToast } = useActions();
+  const { fields, isRestored, updateFields, deleteDraft, revertFields } = useDraft(
+    `goal:${goal?.id ?? "new"}`,
+    getGoalFields(goal),
+  );
+  const [submitCount, setSubmitCount] = useState(0);
+  const unmetParts = getUnmetParts(fields, getNow());
+
+  function save(): void {
+    if (!isGoalValid(fields)) return setSubmitCount(submitCount + 1);
+    if (!saveGoal(fields, goal)) return;
+    deleteDraft();
+    showToast(
+      unmetParts.length > 0
+        ? { message: text.savedWithWarning(unmetParts), icon: "triangle-exclamation-point" }
+        : { message: text.saved, icon: "circle-check" },
+    );
+    goBack();
+  }
+
+  const renderField = (name: keyof typeof FIELDS, error?: string) => (
+    <TextField
+      key={name}
+      {...FIELDS[name]}
+      multiline
+      value={fields[name]}
+      onChangeText={(value) => updateFields({ [name]: value })}
+      lengthLimit={LIMITS.goalTextLength}
+      error={error}
+      submitCount={submitCount}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <Header title={goal ? text.editTitle : text.newTitle}>
+          <Tag
+            tint={unmetParts.length === 0 ? "green" : "neutral"}
+            label={text.metCount(SMART_PARTS.length - unmetParts.length)}
+          />
+        </Header>
+      }
+      footer={<Button title={text.save} onPress={save} />}
+    >
+      {isRestored && <DraftNotice onDiscard={revertFields} />}
+      <Card>
+        {renderField(
+          "text",
+          submitCount > 0 && isBlank(fields.text) ? text.textMissing : undefined,
+        )}
+        <SmartChecklist goal={fields} />
+      </Card>
+      <Card style={{ gap: 20 }}>
+        {SMART_TEXT_PARTS.map((part) => renderField(part))}
+        <TargetDateField
+          value={fields.targetDate}
+          isMet={!unmetParts.includes("timeBound")}
+          onChange={(targetDate) => updateFields({ targetDate })}
+        />
+      </Card>
+      <Card tint="primary" title={text.statement}>
+        <AppText>
+          {isBlank(fields.text) ? text.statementPlaceholder : formatGoalStatement(fields)}
+        </AppText>
+      </Card>
+    </Screen>
+  );
+}

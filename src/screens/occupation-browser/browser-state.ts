@@ -1,0 +1,55 @@
+import { sectors } from "../../content/taxonomy";
+import type { OccupationFilters } from "../../domain/filters";
+import { TRAINING_LENGTHS } from "../shared/TrainingLengthChoice";
+
+export interface BrowserState {
+  query: string;
+  onlyMatches: boolean;
+  onlyFavourites: boolean;
+  /** Lists the whole catalog in place of the sector tiles. */
+  showAll: boolean;
+  filters: OccupationFilters;
+}
+
+export const EMPTY_BROWSER_STATE: BrowserState = {
+  query: "",
+  onlyMatches: false,
+  onlyFavourites: false,
+  showAll: false,
+  filters: {},
+};
+
+export type BrowserParams = Partial<Record<"preset" | "sector" | "maxLevel", string>>;
+
+/** Unknown parameter values are ignored. */
+export function createBrowserState(
+  { preset, sector, maxLevel }: BrowserParams,
+  hasResult: boolean,
+): BrowserState {
+  return {
+    query: "",
+    showAll: preset === "all",
+    onlyMatches: preset === "matches" && hasResult,
+    onlyFavourites: preset === "favourites",
+    filters: {
+      sector: sectors.find(({ id }) => id === sector)?.id,
+      maxLevel: TRAINING_LENGTHS.find(({ id }) => id === maxLevel)?.id,
+    },
+  };
+}
+
+export function showsSectorTiles({
+  query,
+  onlyMatches,
+  onlyFavourites,
+  showAll,
+  filters,
+}: BrowserState): boolean {
+  return (
+    query.trim() === "" &&
+    !onlyMatches &&
+    !onlyFavourites &&
+    !showAll &&
+    !Object.values(filters).some(Boolean)
+  );
+}

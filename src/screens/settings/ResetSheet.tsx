@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { isResetConfirmed, RESET_WORD } from "../../domain/reset";
+import { useActions } from "../../state/hooks";
+import { ConfirmSheet } from "../../ui/ConfirmSheet";
+import { TextField } from "../../ui/TextField";
+
+const text = {
+  title: "حذف كل بياناتي",
+  message: "ستُحذف إجاباتي ونتائجي وأهدافي وخططي من هذا الهاتف، ولا يمكن استرجاعها.",
+  label: `للتأكيد أكتب كلمة «${RESET_WORD}»`,
+  mismatch: `أكتب كلمة «${RESET_WORD}» كما هي.`,
+  confirm: "أحذف نهائيًا",
+};
+
+export function ResetSheet({ onClose }: { onClose: () => void }) {
+  const { resetAllData } = useActions();
+  const [typedWord, setTypedWord] = useState("");
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isConfirmed = isResetConfirmed(typedWord);
+
+  function confirm(): void {
+    if (!isConfirmed) return setIsSubmitted(true);
+    onClose();
+    resetAllData();
+  }
+
+  return (
+    <ConfirmSheet
+      destructive
+      title={text.title}
+      message={text.message}
+      confirmTitle={text.confirm}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <TextField
+        label={text.label}
+        value={typedWord}
+        onChangeText={setTypedWord}
+        autoCorrect={false}
+        error={isSubmitted && !isConfirmed ? text.mismatch : undefined}
+      />
+    </ConfirmSheet>
+  );
+}
