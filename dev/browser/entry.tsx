@@ -1,0 +1,58 @@
+import { ReadexPro_400Regular } from "@expo-google-fonts/readex-pro/400Regular";
+import { ReadexPro_600SemiBold } from "@expo-google-fonts/readex-pro/600SemiBold";
+import { ReadexPro_700Bold } from "@expo-google-fonts/readex-pro/700Bold";
+import { loadAsync } from "expo-font";
+import { v4 } from "uuid";
+import { registerApp } from "../../src/register-app";
+import type { Services } from "../../src/services/services";
+import { fonts } from "../../src/ui/theme";
+import { AD_MODES, createFakeAds } from "../ads-fake";
+import { seedStorage } from "../seed/seed";
+import { BrowserDatePicker } from "./BrowserDatePicker";
+import { showReport, showSharedText } from "./dialogs";
+import { PreviewFrame, setUpDocument } from "./PreviewFrame";
+import { applyStorageFault, browserStorage } from "./storage";
+
+// The parameters apply once: a reload keeps the stored data and uses the defaults.
+const params = new URLSearchParams(location.search);
+const takeParam = (name: string): string | undefined => {
+  const value = params.get(name) ?? undefined;
+  params.delete(name);
+  return value;
+};
+const [seedName, adMode, storageFault, scoreList, textSize] = [
+  "seed",
+  "ads",
+  "storage",
+  "scores",
+  "textSize",
+].map(takeParam);
+history.replaceState(null, "", params.size > 0 ? `?${params}` : location.pathname);
+
+const services: Services = {
+  storage: browserStorage,
+  ads: createFakeAds(AD_MODES.find((mode) => mode === adMode) ?? "fill"),
+  shareText: showSharedText,
+  printHtml: showReport,
+  DatePicker: BrowserDatePicker,
+  createId: () => v4(),
+  getNow: () => new Date(),
+};
+
+if (seedName) {
+  seedStorage(services, seedName, {
+    scores: scoreList?.split(",").map(Number),
+    textSize: textSize === "large" ? "large" : "normal",
+  });
+}
+
+setUpDocument();
+void loadAsync({
+  [fonts.regular]: ReadexPro_400Regular,
+  [fonts.semibold]: ReadexPro_600SemiBold,
+  [fonts.bold]: ReadexPro_700Bold,
+});
+registerApp(
+  { ...services, storage: applyStorageFault(browserStorage, storageFault) },
+  PreviewFrame,
+);
