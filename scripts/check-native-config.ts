@@ -6,7 +6,6 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import { after, before, describe, test } from "node:test";
-
 import { AndroidConfig, IOSConfig } from "expo/config-plugins";
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, "..");
