@@ -3,6 +3,7 @@ const FIRST_STRONG_ISOLATE = "\u2068";
 const POP_DIRECTIONAL_ISOLATE = "\u2069";
 /** Embeddings, overrides and isolates, which could close or outlast the added isolate. */
 const DIRECTIONAL_CONTROLS = /[\u202A-\u202E\u2066-\u2069]/g;
+const PARAGRAPH_SEPARATOR = /\r\n|[\n\r\u0085\u2029]/;
 
 /**
  * Keeps a Latin code or the student's text from reordering the Arabic around it. Apply it when
@@ -12,7 +13,7 @@ export function isolateText(text: string): string {
   return text
     .replace(DIRECTIONAL_CONTROLS, "")
     .trim()
-    .split("\n")
+    .split(PARAGRAPH_SEPARATOR)
     .map((line) => `${RIGHT_TO_LEFT_MARK}${FIRST_STRONG_ISOLATE}${line}${POP_DIRECTIONAL_ISOLATE}`)
     .join("\n");
 }
