@@ -28,7 +28,8 @@ export function rankOccupations(occupations: readonly Occupation[], scores: Scor
       positionRank: POSITION_ORDER.indexOf(
         topTypes.map((type, index) => (occupation.types.includes(type) ? index : "")).join(""),
       ),
-      correlation: computeCorrelation(scores, occupation.interestScores),
+      // Rounded, so that floating-point error cannot separate equal correlations.
+      correlation: Math.round(computeCorrelation(scores, occupation.interestScores) * 1e10),
     }))
     .filter(({ positionRank }) => positionRank !== -1)
     .sort(
