@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns/parseISO";
 import * as v from "valibot";
 import { GRADES, TERMS, TYPE_CODES } from "./vocabulary";
 
@@ -16,6 +17,12 @@ export const LIMITS = {
 const createTextSchema = (maxLength: number) => v.pipe(v.string(), v.maxLength(maxLength));
 
 const Timestamp = v.pipe(v.string(), v.isoTimestamp());
+// isoDate alone accepts days that do not exist, such as 30 February.
+const LocalDate = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check((text) => !Number.isNaN(parseISO(text).getTime())),
+);
 const Count = v.pipe(v.number(), v.integer(), v.minValue(0));
 const GoalText = createTextSchema(LIMITS.goalTextLength);
 const identity = { id: v.string(), createdAt: Timestamp, updatedAt: Timestamp };
@@ -70,7 +77,7 @@ export const GoalFieldsSchema = v.object({
   achievable: GoalText,
   relevant: GoalText,
   /** A local yyyy-MM-dd date, or empty. */
-  targetDate: v.union([v.literal(""), v.pipe(v.string(), v.isoDate())]),
+  targetDate: v.union([v.literal(""), LocalDate]),
 });
 export const GoalSchema = v.object({ ...identity, ...GoalFieldsSchema.entries });
 
