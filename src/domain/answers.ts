@@ -116,7 +116,14 @@ function isValidGrouping(
   );
 }
 
-/** Whether `value` has the shape, ids and limits of `question`. It can still be incomplete. */
+/** Separate from isAnswerValid, so that lowering maxSelections does not discard stored answers. */
+export function exceedsSelectionLimit(question: Question, value: AnswerValue): boolean {
+  return (
+    question.type === "multipleChoice" && toIds(value).length > (question.maxSelections ?? Infinity)
+  );
+}
+
+/** Whether `value` has the shape, ids and length that `question` allows. It can be incomplete. */
 export function isAnswerValid(
   question: Question,
   value: AnswerValue,
@@ -138,6 +145,9 @@ export function isAnswerValid(
     case "ratingList":
       return isValidGrouping(value, RATINGS.map(String), getIds(question.options));
     case "selfVersusOthers":
-      return isValidGrouping(value, VIEWPOINTS, [...getIds(question.options), UNKNOWN_OPTION_ID]);
+      return (
+        isValidGrouping(value, VIEWPOINTS, [...getIds(question.options), UNKNOWN_OPTION_ID]) &&
+        !toGrouping(value).self?.includes(UNKNOWN_OPTION_ID)
+      );
   }
 }

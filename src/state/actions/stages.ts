@@ -1,6 +1,6 @@
 import { occupationIds } from "../../content/occupations";
 import { getStage } from "../../content/stages";
-import { isAnswerValid } from "../../domain/answers";
+import { exceedsSelectionLimit, isAnswerValid } from "../../domain/answers";
 import { upsertItem } from "../../domain/collections";
 import type { Activity, Question, Stage } from "../../domain/content-schemas";
 import {
@@ -26,6 +26,9 @@ export function createStageActions({
   saveRecord,
   saveRecordSilently,
 }: ActionContext): StageActions {
+  const isLocked = ({ stageNumber }: Activity): boolean =>
+    getStageStatus(getStage(stageNumber), getRecords()) === "locked";
+
   function countCompletionForAds(): void {
     const { profile } = getRecords();
     if (!profile) return;
@@ -38,13 +41,14 @@ export function createStageActions({
   return {
     saveAnswer(question, value) {
       const records = getRecords();
-      if (getStageStatus(getStage(question.stageNumber), records) === "locked") return false;
+      if (isLocked(question) || exceedsSelectionLimit(question, value)) return false;
       if (!isAnswerValid(question, value, occupationIds)) return false;
       const answer = { activityId: question.id, value, updatedAt: getTimestamp() };
       return saveRecord("answers", upsertItem(records.answers, answer, "activityId"));
     },
 
     passActivity(activity) {
+      if (isLocked(activity)) return false;
       return saveRecord(
         "stageProgress",
         markActivityPassed(getStage(activity.stageNumber), activity, getRecords()),
