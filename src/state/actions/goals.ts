@@ -19,7 +19,8 @@ export function createGoalActions({
   return {
     saveGoal(fields, existing) {
       const { goals } = getRecords();
-      if (!isGoalValid(fields) || (!existing && !canAddGoal(goals))) return false;
+      const others = goals.filter((goal) => goal.id !== existing?.id);
+      if (!isGoalValid(fields) || !canAddGoal(others)) return false;
       const updatedAt = getTimestamp();
       const { id, createdAt } = existing ?? { id: services.createId(), createdAt: updatedAt };
       return saveRecord("goals", upsertItem(goals, { ...fields, id, createdAt, updatedAt }, "id"));
