@@ -16,6 +16,8 @@ export interface AppState {
   damagedKeys: (keyof Records)[];
   /** Set from a stage's first completion until the student leaves its summary. */
   newlyCompletedStageNumber: number | null;
+  /** The part of adsShownSinceInterstitial that a failed write left after an interstitial. */
+  staleCompletionCount: number;
   comparedIds: string[];
   toast: Toast | null;
 }
@@ -25,6 +27,7 @@ export const INITIAL_STATE: AppState = {
   storageStatus: "unavailable",
   damagedKeys: [],
   newlyCompletedStageNumber: null,
+  staleCompletionCount: 0,
   comparedIds: [],
   toast: null,
 };

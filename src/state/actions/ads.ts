@@ -29,11 +29,11 @@ export function createAdActions({
   let isLoaded = false;
 
   function isDue(): boolean {
-    const { records, newlyCompletedStageNumber } = store.getState();
+    const { records, newlyCompletedStageNumber, staleCompletionCount } = store.getState();
     return (
       newlyCompletedStageNumber !== null &&
       records.profile !== null &&
-      isInterstitialDue(records.profile)
+      isInterstitialDue(records.profile, staleCompletionCount)
     );
   }
 
@@ -50,8 +50,9 @@ export function createAdActions({
       isLoaded = false;
       const outcome = await requestAd(() => services.ads.showInterstitial());
       const { profile } = getRecords();
-      if (outcome === "shown" && profile)
-        saveRecordSilently("profile", { ...profile, adsShownSinceInterstitial: 0 });
+      if (outcome !== "shown" || !profile) return;
+      const isSaved = saveRecordSilently("profile", { ...profile, adsShownSinceInterstitial: 0 });
+      store.setState({ staleCompletionCount: isSaved ? 0 : profile.adsShownSinceInterstitial });
     },
   };
 }
