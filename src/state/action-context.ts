@@ -28,6 +28,8 @@ export function createActionContext(store: StoreApi<AppState>, services: Service
   const getRecords = (): Records => store.getState().records;
 
   const saveRecordSilently: RecordWriter = (key, value) => {
+    // In any other status the state lacks some stored data, which a write would destroy.
+    if (store.getState().storageStatus !== "ready") return false;
     try {
       repository.writeRecord(key, value);
     } catch {
