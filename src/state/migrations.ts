@@ -8,12 +8,18 @@ export const migrations: readonly Migration[] = [];
 
 export const SCHEMA_VERSION = migrations.length + 1;
 
+/** Returns undefined, which every schema rejects as damaged, if a migration throws. */
 export function migrateRecord(
   key: keyof Records,
   stored: { version: number; data?: unknown },
   migrationList: readonly Migration[],
 ): unknown {
-  return migrationList
-    .slice(stored.version - 1)
-    .reduce((data, migration) => (migration[key] ? migration[key](data) : data), stored.data);
+  if (stored.data === null) return null;
+  try {
+    return migrationList
+      .slice(stored.version - 1)
+      .reduce((data, migration) => (migration[key] ? migration[key](data) : data), stored.data);
+  } catch {
+    return undefined;
+  }
 }
