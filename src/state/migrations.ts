@@ -18,7 +18,10 @@ export function migrateRecord(
   try {
     return migrationList
       .slice(stored.version - 1)
-      .reduce((data, migration) => (migration[key] ? migration[key](data) : data), stored.data);
+      .reduce<unknown>(
+        (data, migration) => (migration[key] ? migration[key](data) : data),
+        stored.data,
+      );
   } catch {
     return undefined;
   }
