@@ -33,7 +33,10 @@ export function createAdActions({
     return (
       newlyCompletedStageNumber !== null &&
       records.profile !== null &&
-      isInterstitialDue(records.profile, staleCompletionCount)
+      isInterstitialDue({
+        ...records.profile,
+        adsShownSinceInterstitial: records.profile.adsShownSinceInterstitial - staleCompletionCount,
+      })
     );
   }
 
