@@ -15,6 +15,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "ar-JO",
     timezoneId: "Asia/Amman",
+    actionTimeout: 15_000,
     launchOptions,
   },
   projects: [

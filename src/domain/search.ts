@@ -12,6 +12,9 @@ const FIELDS: { weight: number; getPhrases: (occupation: Occupation) => string[]
   { weight: 2, getPhrases: ({ tasks, description }) => [...tasks, description] },
 ];
 
+/** An occupation that lacks a word is still listed if it scores this close to the best match. */
+const NEAR_MATCH_RATIO = 0.8;
+
 interface IndexEntry {
   term: Term;
   weights: Map<Occupation, number>;
@@ -59,7 +62,7 @@ function scoreTerm(index: IndexEntry[], typed: Term): Map<Occupation, number> {
   return scores;
 }
 
-/** The occupations that match the most words of `query`, best first. */
+/** The occupations that match the most words of `query`, best first, and then the near matches. */
 export function searchOccupations(occupations: readonly Occupation[], query: string): Occupation[] {
   const terms = extractTerms(query);
   if (terms.length === 0) {
@@ -79,8 +82,8 @@ export function searchOccupations(occupations: readonly Occupation[], query: str
     };
   });
   const bestTermCount = results.reduce((best, { termCount }) => Math.max(best, termCount), 1);
-  return sortByScore(
-    results.filter(({ termCount }) => termCount === bestTermCount),
-    ({ score }) => score,
-  ).map(({ occupation }) => occupation);
+  const bestMatches = results.filter(({ termCount }) => termCount === bestTermCount);
+  const bestScore = bestMatches.reduce((best, { score }) => Math.max(best, score), 0);
+  const nearMatches = results.filter(({ termCount, score }) => termCount < bestTermCount && score > bestScore * NEAR_MATCH_RATIO);
+  return [bestMatches, nearMatches].flatMap((matches) => sortByScore(matches, ({ score }) => score)).map(({ occupation }) => occupation);
 }

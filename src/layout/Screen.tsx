@@ -67,6 +67,8 @@ function ScrollingBody({ footerHeight, children }: { footerHeight: number; child
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
+      // A keyboard must be able to scroll a screen that has no control in its body.
+      tabIndex={0}
       bottomOffset={footerHeight + spacing.page}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}

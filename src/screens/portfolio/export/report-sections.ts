@@ -132,7 +132,7 @@ export function renderGoals({ goals, now }: PortfolioData): Html | undefined {
   if (goals.length === 0) return undefined;
   return html`${goals.map((goal) => {
     const unmetParts = getUnmetParts(goal, now);
-    return html`<div class="box block">
+    return html`<div class="box block compact">
       <p>${formatGoalStatement(goal)}</p>
       <div class="checks muted">
         ${SMART_PARTS.map((part) => renderCheck(SMART_LABELS[part], !unmetParts.includes(part)))}
@@ -156,7 +156,7 @@ export function renderPlan({ plans: [plan, ...otherPlans] }: PortfolioData): Htm
     .map(({ occupationId }) => getOccupation(occupationId).name)
     .join("، ");
   return html`<h3>${text.plan(getOccupation(plan.occupationId).name)}</h3>
-    <table class="lined">
+    <table class="lined compact">
       ${rows}
     </table>
     ${otherNames !== "" && html`<p class="muted">${text.otherPlans(otherNames)}</p>`}`;

@@ -5,7 +5,7 @@ import type { Html } from "./html";
 export const REPORT_STYLE: Html = {
   markup: `<style>
 @page { size: A4; margin: 14mm; }
-* { box-sizing: border-box; }
+*, ::before { box-sizing: border-box; }
 body { margin: 0; color: #131b1e; font: 10pt/1.65 "Noto Sans Arabic", "Geeza Pro", system-ui, sans-serif; overflow-wrap: anywhere; }
 h1, h2, h3, p, ul, ol { margin: 0; }
 ul, ol { padding-inline-start: 5mm; }
@@ -19,6 +19,7 @@ header div { flex: 1; }
 section { margin-top: 5mm; }
 .new-page { break-before: page; margin-top: 0; }
 .muted { color: #4a575c; font-size: 9pt; }
+.compact { font-size: 9pt; line-height: 1.55; }
 .lead { font-size: 15pt; font-weight: 700; }
 .box { padding: 3mm 4mm; border: 0.3mm solid #7f8e94; border-radius: 3mm; }
 .box + .box, .block + .block { margin-top: 2.5mm; }
@@ -34,9 +35,9 @@ th, td { padding: 0.6mm 0; padding-inline-end: 3mm; vertical-align: top; }
 .track { border: 0.2mm solid #7f8e94; border-radius: 1mm; }
 .fill { border-top: 3mm solid #08706b; }
 .checks { display: flex; flex-wrap: wrap; column-gap: 4mm; }
-.check::before { content: ""; display: inline-block; width: 2.6mm; height: 2.6mm; margin-inline-end: 1.5mm; border: 0.3mm solid #131b1e; border-radius: 0.5mm; }
-.check.checked::before { border-width: 1.3mm; }
-.note-line { height: 8mm; border-bottom: 0.2mm dotted #56646a; }
+.check::before { content: ""; display: inline-block; width: 2.8mm; height: 2.8mm; margin-inline-end: 1.5mm; border: 0.3mm solid #131b1e; border-radius: 0.5mm; }
+.check.checked::before { border-width: 1.5mm; }
+.note-line { height: 8mm; border-bottom: 0.2mm solid #c5ced1; }
 footer { margin-top: 4mm; }
 </style>`,
 };

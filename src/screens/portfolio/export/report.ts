@@ -57,14 +57,15 @@ function renderLogo(): Html {
   </svg>`;
 }
 
-function renderSection(
-  name: keyof typeof EMPTY_LINES,
-  body: Html | undefined,
-  className?: string,
-): Html {
+function renderNoteLines(): Html[] {
+  return Array.from({ length: NOTE_LINE_COUNT }, () => html`<div class="note-line"></div>`);
+}
+
+/** An empty section gets lines to fill in by hand. */
+function renderSection(name: keyof typeof EMPTY_LINES, body: Html | undefined, className?: string): Html {
   return html`<section class="${className}">
     <h2>${SECTION_TITLES[name]}</h2>
-    ${body ?? html`<p class="muted">${EMPTY_LINES[name]}</p>`}
+    ${body ?? html`<p class="muted">${EMPTY_LINES[name]}</p>${renderNoteLines()}`}
   </section>`;
 }
 
@@ -91,7 +92,7 @@ function renderDiscussion({ path, interviewQuestions }: PortfolioData): Html {
     </div>
     <section>
       <h3>${text.notes}</h3>
-      ${Array.from({ length: NOTE_LINE_COUNT }, () => html`<div class="note-line"></div>`)}
+      ${renderNoteLines()}
     </section>
     <footer class="muted">${text.disclaimer}</footer>
   </section>`;
@@ -125,14 +126,15 @@ export function renderReport(data: PortfolioData): string {
         ${renderSection("favourites", renderFavourites(data), "block")}
         ${renderSection("goals", renderGoals(data), "new-page")}
         ${renderSection("plans", renderPlan(data))}
-        ${
+        ${renderDiscussion(data)}
+${
           reflections &&
-          html`<section>
+          html`<section class="new-page">
             <h2>${SECTION_TITLES.reflections}</h2>
             ${reflections}
           </section>`
         }
-        ${renderDiscussion(data)}
+        
       </body>
     </html>`.markup;
 }
