@@ -9,7 +9,9 @@ const MIN_TARGET_SIZE = 48;
 
 async function findViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
 }
 
 function findSmallTargets(page: Page): Promise<string[]> {
@@ -18,7 +20,9 @@ function findSmallTargets(page: Page): Promise<string[]> {
     .filter({ visible: true })
     .evaluateAll(
       (controls: HTMLElement[], minSize) =>
-        controls.filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize).map((control) => control.ariaLabel ?? control.innerText),
+        controls
+          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+          .map((control) => control.ariaLabel ?? control.innerText),
       MIN_TARGET_SIZE,
     );
 }
@@ -32,6 +36,10 @@ for (const state of SCREEN_STATES) {
     await page.emulateMedia({ colorScheme: "dark" });
     const dark = await findViolations(page);
 
-    expect({ light, dark, smallTargets: await findSmallTargets(page) }).toEqual({ light: [], dark: [], smallTargets: [] });
+    expect({ light, dark, smallTargets: await findSmallTargets(page) }).toEqual({
+      light: [],
+      dark: [],
+      smallTargets: [],
+    });
   });
 }

@@ -1,7 +1,15 @@
 import type { Page } from "@playwright/test";
 import { scaleItems } from "../src/content/scale";
 import type { Activity, ActivityOf } from "../src/domain/content-schemas";
-import { fillField, getControl, pickDate, pressButton, pressCheckbox, pressRadio, searchFor } from "./page-actions";
+import {
+  fillField,
+  getControl,
+  pickDate,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  searchFor,
+} from "./page-actions";
 
 export const GOAL_TEXT = "أتعلم الإسعافات الأولية";
 
@@ -60,7 +68,8 @@ async function answerActivity(page: Page, activity: Activity): Promise<void> {
     case "shortText":
       return fillField(page, activity.prompt, activity.example);
     case "ratingList":
-      for (const [index, { label }] of activity.options.entries()) await pressRadio(page, `${label}: ${5 - (index % 4)} من 5`);
+      for (const [index, { label }] of activity.options.entries())
+        await pressRadio(page, `${label}: ${5 - (index % 4)} من 5`);
       return;
     case "sort":
       for (const { groupId } of activity.options) {

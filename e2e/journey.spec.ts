@@ -19,7 +19,9 @@ test("goes from a fresh install through ten stages to the shared summary", async
   }
   await pressButton(page, "مشاركة");
 
-  await expect(page.getByRole("dialog")).toContainText(new RegExp(`سامي.*التمريض.*SIR.*${GOAL_TEXT}`, "s"));
+  await expect(page.getByRole("dialog")).toContainText(
+    new RegExp(`سامي.*التمريض.*SIR.*${GOAL_TEXT}`, "s"),
+  );
 });
 
 test("goes from the result through comparison, plan and path to the report", async ({ page }) => {

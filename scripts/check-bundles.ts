@@ -11,13 +11,21 @@ function findProblems(platform: string): string[] {
   if (!fileName) return [`${directory} has no Hermes bytecode`];
 
   const { size } = statSync(join(directory, fileName));
-  const { sources } = JSON.parse(readFileSync(join(directory, `${fileName}.map`), "utf8")) as { sources: string[] };
+  const { sources } = JSON.parse(readFileSync(join(directory, `${fileName}.map`), "utf8")) as {
+    sources: string[];
+  };
   console.log(`${platform}: ${size} of ${MAX_BYTECODE_BYTES} bytes, ${sources.length} sources`);
 
-  const problems = sources.filter((source) => NON_PRODUCTION_SOURCE.test(source)).map((source) => `${platform} bundle includes ${source}`);
+  const problems = sources
+    .filter((source) => NON_PRODUCTION_SOURCE.test(source))
+    .map((source) => `${platform} bundle includes ${source}`);
   // NON_PRODUCTION_SOURCE would match nothing if the map's path format changed.
-  if (!sources.includes("/src/register-app.tsx")) problems.push(`${platform} source map does not list /src/register-app.tsx`);
-  if (size > MAX_BYTECODE_BYTES) problems.push(`${platform} bytecode exceeds MAX_BYTECODE_BYTES by ${size - MAX_BYTECODE_BYTES}`);
+  if (!sources.includes("/src/register-app.tsx"))
+    problems.push(`${platform} source map does not list /src/register-app.tsx`);
+  if (size > MAX_BYTECODE_BYTES)
+    problems.push(
+      `${platform} bytecode exceeds MAX_BYTECODE_BYTES by ${size - MAX_BYTECODE_BYTES}`,
+    );
   return problems;
 }
 

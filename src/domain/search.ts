@@ -84,6 +84,10 @@ export function searchOccupations(occupations: readonly Occupation[], query: str
   const bestTermCount = results.reduce((best, { termCount }) => Math.max(best, termCount), 1);
   const bestMatches = results.filter(({ termCount }) => termCount === bestTermCount);
   const bestScore = bestMatches.reduce((best, { score }) => Math.max(best, score), 0);
-  const nearMatches = results.filter(({ termCount, score }) => termCount < bestTermCount && score > bestScore * NEAR_MATCH_RATIO);
-  return [bestMatches, nearMatches].flatMap((matches) => sortByScore(matches, ({ score }) => score)).map(({ occupation }) => occupation);
+  const nearMatches = results.filter(
+    ({ termCount, score }) => termCount < bestTermCount && score > bestScore * NEAR_MATCH_RATIO,
+  );
+  return [bestMatches, nearMatches]
+    .flatMap((matches) => sortByScore(matches, ({ score }) => score))
+    .map(({ occupation }) => occupation);
 }

@@ -15,12 +15,13 @@ interface HeaderProps {
   title?: string;
   /** Replaces the Back button. */
   leading?: ReactNode;
+  onBack?: () => void;
   children?: ReactNode;
 }
 
-export function Header({ title = "", leading, children }: HeaderProps) {
+export function Header({ title = "", leading, onBack, children }: HeaderProps) {
   return (
-    <HeaderBar leading={leading}>
+    <HeaderBar leading={leading} onBack={onBack}>
       <Column fill>{title !== "" && <Heading>{title}</Heading>}</Column>
       {children}
     </HeaderBar>
@@ -48,12 +49,12 @@ export function ProgressHeader({
   );
 }
 
-function HeaderBar({ leading, children }: Omit<HeaderProps, "title">) {
+function HeaderBar({ leading, onBack = goBack, children }: Omit<HeaderProps, "title">) {
   const insets = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: insets.top }}>
       <Row gap={10} style={[contentColumn, styles.bar]}>
-        {leading ?? <IconButton icon="arrow-right" label={text.back} onPress={goBack} />}
+        {leading ?? <IconButton icon="arrow-right" label={text.back} onPress={onBack} />}
         {children}
       </Row>
     </View>

@@ -7,12 +7,16 @@ import { Screen } from "./Screen";
 interface Props extends EmptyStateProps {
   actionTitle: string;
   onAction: () => void;
+  onBack?: () => void;
 }
 
 /** A screen with a picture, a sentence and one action. */
-export function MessageScreen({ actionTitle, onAction, ...emptyStateProps }: Props) {
+export function MessageScreen({ actionTitle, onAction, onBack, ...emptyStateProps }: Props) {
   return (
-    <Screen header={<Header />} footer={<Button title={actionTitle} onPress={onAction} />}>
+    <Screen
+      header={<Header onBack={onBack} />}
+      footer={<Button title={actionTitle} onPress={onAction} />}
+    >
       <EmptyState {...emptyStateProps} />
     </Screen>
   );

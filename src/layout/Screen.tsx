@@ -1,18 +1,14 @@
 import { useIsFocused } from "expo-router";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useMotionDuration } from "../ui/motion";
-import { ScrollToViewContext } from "../ui/scroll";
+import { ScrollToViewContext, useScrollToView } from "../ui/scroll";
 import { TapGuard } from "../ui/TapGuard";
 import { contentColumn, spacing, useColors } from "../ui/theme";
 import { ToastHost } from "./ToastHost";
-
-/** Keeps the field above an error message visible too. */
-const SCROLL_MARGIN = 160;
 
 interface Props {
   header?: ReactNode;
@@ -53,17 +49,7 @@ export function Screen({ header, footer, banner, hasList, children }: Props) {
 }
 
 function ScrollingBody({ footerHeight, children }: { footerHeight: number; children: ReactNode }) {
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-  const animated = useMotionDuration() > 0;
-
-  function scrollToView(view: View): void {
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_x, y) => {
-      scrollRef.current?.scrollTo({ y: Math.max(0, y - SCROLL_MARGIN), animated });
-    });
-  }
-
+  const { scrollRef, contentRef, scrollToView } = useScrollToView<KeyboardAwareScrollViewRef>();
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}

@@ -12,12 +12,17 @@ import { useAnnouncement } from "../ui/use-announcement";
 const TIMEOUT_MS = 4000;
 const TIMEOUT_WITH_ACTION_MS = 8000;
 
-export function ToastHost() {
+interface Props {
+  /** For a second copy inside a sheet, which covers the screen's own. It announces nothing. */
+  isCopy?: boolean;
+}
+
+export function ToastHost({ isCopy }: Props) {
   const toast = useAppState((state) => state.toast);
   const { hideToast } = useActions();
   const colors = useColors();
   const entranceStyle = useEntranceStyle(FADE_IN);
-  useAnnouncement(toast?.message);
+  useAnnouncement(isCopy ? undefined : toast?.message);
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(hideToast, toast.action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS);

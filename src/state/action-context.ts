@@ -1,5 +1,5 @@
 import type { StoreApi } from "zustand";
-import type { Records } from "../domain/records";
+import type { Draft, Records } from "../domain/records";
 import type { Services } from "../services/services";
 import type { AppState, Toast } from "./app-state";
 import { createRepository } from "./repository";
@@ -21,6 +21,7 @@ export interface ActionContext {
   saveRecord: RecordWriter;
   /** Like saveRecord without the toast, for writes that hold none of the student's input. */
   saveRecordSilently: RecordWriter;
+  deleteDrafts: (isObsolete: (draft: Draft) => boolean) => boolean;
 }
 
 export function createActionContext(store: StoreApi<AppState>, services: Services): ActionContext {
@@ -47,6 +48,26 @@ export function createActionContext(store: StoreApi<AppState>, services: Service
     return isSaved;
   };
 
+  function deleteDrafts(isObsolete: (draft: Draft) => boolean): boolean {
+    const { drafts } = getRecords();
+    return (
+      !drafts.some(isObsolete) ||
+      saveRecord(
+        "drafts",
+        drafts.filter((draft) => !isObsolete(draft)),
+      )
+    );
+  }
+
   const getTimestamp = (): string => services.getNow().toISOString();
-  return { store, services, repository, getRecords, getTimestamp, saveRecord, saveRecordSilently };
+  return {
+    store,
+    services,
+    repository,
+    getRecords,
+    getTimestamp,
+    saveRecord,
+    saveRecordSilently,
+    deleteDrafts,
+  };
 }

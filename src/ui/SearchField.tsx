@@ -8,18 +8,19 @@ const text = { clear: "مسح البحث" };
 
 interface Props {
   label: string;
+  placeholder?: string;
   value: string;
   onChangeText: (value: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: Props) {
+export function SearchField({ label, placeholder = label, value, onChangeText }: Props) {
   const colors = useColors();
   return (
     <View>
       <AppTextInput
         role="searchbox"
         label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
         enterKeyHint="search"

@@ -7,8 +7,8 @@ import { Heading } from "./AppText";
 import { IconButton } from "./Button";
 import { Column, Row } from "./Flex";
 import { useEntranceStyle } from "./motion";
-import { ScrollToViewContext } from "./scroll";
-import { TapGuard } from "./TapGuard";
+import { ScrollToViewContext, useScrollToView } from "./scroll";
+import { TapGuard, useTapGuardOnClose } from "./TapGuard";
 import { MAX_CONTENT_WIDTH, radii, spacing, useColors } from "./theme";
 
 const text = { close: "إغلاق" };
@@ -29,6 +29,7 @@ export function Sheet({ title, onClose, footer, hasList, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(SLIDE_IN);
+  useTapGuardOnClose();
   return (
     <Modal
       transparent
@@ -58,15 +59,11 @@ export function Sheet({ title, onClose, footer, hasList, children }: Props) {
               <Heading fill>{title}</Heading>
               <IconButton icon="x" label={text.close} onPress={onClose} />
             </Row>
-            <ScrollToViewContext value={null}>
-              {hasList ? (
-                <View style={styles.fullHeight}>{children}</View>
-              ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                  {children}
-                </ScrollView>
-              )}
-            </ScrollToViewContext>
+            {hasList ? (
+              <View style={styles.fullHeight}>{children}</View>
+            ) : (
+              <ScrollingBody>{children}</ScrollingBody>
+            )}
             {footer && (
               <Column gap={8} style={styles.footer}>
                 {footer}
@@ -76,6 +73,17 @@ export function Sheet({ title, onClose, footer, hasList, children }: Props) {
         </KeyboardAvoidingView>
       </TapGuard>
     </Modal>
+  );
+}
+
+function ScrollingBody({ children }: { children: ReactNode }) {
+  const { scrollRef, contentRef, scrollToView } = useScrollToView<ScrollView>();
+  return (
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} style={styles.body}>
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
+    </ScrollView>
   );
 }
 

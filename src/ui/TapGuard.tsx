@@ -1,9 +1,11 @@
-import { useEffect, useState } from "react";
+import { createContext, use, useCallback, useEffect, useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { StyleProp, ViewStyle } from "react-native";
 
 export const DOUBLE_TAP_INTERVAL_MS = 300;
+
+const RestartContext = createContext<(() => void) | undefined>(undefined);
 
 interface Props {
   /** Identifies the content. The guard restarts when it changes. */
@@ -13,13 +15,26 @@ interface Props {
 }
 
 /** Absorbs touches just after new content appears, so that a double tap cannot act on it. */
-export function TapGuard({ contentKey = "", style, children }: Props) {
-  const [settledKey, setSettledKey] = useState<Props["contentKey"]>();
+export function TapGuard({ contentKey, style, children }: Props) {
+  const [restartCount, setRestartCount] = useState(0);
+  const [settledKey, setSettledKey] = useState<string>();
+  const restart = useCallback(() => setRestartCount((count) => count + 1), []);
+  const guardKey = `${contentKey}:${restartCount}`;
   useEffect(() => {
-    const timer = setTimeout(() => setSettledKey(contentKey), DOUBLE_TAP_INTERVAL_MS);
+    const timer = setTimeout(() => setSettledKey(guardKey), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [contentKey]);
-  return <View style={[style, settledKey !== contentKey && styles.guarded]}>{children}</View>;
+  }, [guardKey]);
+  return (
+    <View style={[style, settledKey !== guardKey && styles.guarded]}>
+      <RestartContext value={restart}>{children}</RestartContext>
+    </View>
+  );
+}
+
+/** For an overlay: restarts the enclosing guard when the overlay unmounts and uncovers it. */
+export function useTapGuardOnClose(): void {
+  const restart = use(RestartContext);
+  useEffect(() => restart, [restart]);
 }
 
 const styles = StyleSheet.create({ guarded: { pointerEvents: "box-only" } });

@@ -44,8 +44,9 @@ export function TextField({
           </AppText>
         )}
       </Row>
-      <AppTextInput label={name} value={value} invalid={message !== undefined} {...inputProps} />
+      {/* Below the input, the keyboard would cover the message. */}
       {message && <FieldError message={message} submitCount={submitCount} />}
+      <AppTextInput label={name} value={value} invalid={message !== undefined} {...inputProps} />
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { getStage } from "../../content/stages";
 import type { Activity } from "../../domain/content-schemas";
@@ -47,7 +47,11 @@ export function ActivityFrame({
   const { passActivity } = useActions();
   const finishStage = useFinishStage(stage);
   const previousActivity = stage.activities.find(({ order }) => order === activity.order - 1);
-  const nextActivity = stage.activities.find(({ order }) => order === activity.order + 1);
+  // A summary's edit link opens one activity, and Next returns to the summary.
+  const isSingleEdit = useLocalSearchParams().from === "summary";
+  const nextActivity = isSingleEdit
+    ? undefined
+    : stage.activities.find(({ order }) => order === activity.order + 1);
 
   // Activities replace each other, so that Back leaves the stage in one press.
   function goToNext(): void {

@@ -82,6 +82,7 @@ export function RatingListInput({ question, value, onChange, error }: RatingList
           </AppText>
         )}
       </Column>
+      {option === firstUnrated && error}
       <RatingScale
         label={option.label}
         lowLabel={question.lowLabel}
@@ -89,7 +90,6 @@ export function RatingListInput({ question, value, onChange, error }: RatingList
         rating={Number(findGroupId(grouping, option.id))}
         onChange={(rating) => onChange(moveToGroup(grouping, option.id, String(rating)))}
       />
-      {option === firstUnrated && error}
     </Card>
   ));
 }

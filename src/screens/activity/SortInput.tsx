@@ -23,6 +23,7 @@ export function SortInput({ question, value, onChange }: InputProps<"sort">) {
   const { options, groups } = question;
   const grouping = toGrouping(value);
   const [movingItem, setMovingItem] = useState<Option>();
+  const [lastPlacedItem, setLastPlacedItem] = useState<Option>();
   const currentItem = options.find(({ id }) => !findGroupId(grouping, id));
   // The newest placement comes first, so that its feedback is next to the buttons.
   const placedItems = options.filter(({ id }) => findGroupId(grouping, id)).reverse();
@@ -30,6 +31,7 @@ export function SortInput({ question, value, onChange }: InputProps<"sort">) {
 
   function placeItem(item: Option, group: Option): void {
     onChange(moveToGroup(grouping, item.id, group.id));
+    setLastPlacedItem(item);
     setMovingItem(undefined);
   }
 
@@ -62,13 +64,13 @@ export function SortInput({ question, value, onChange }: InputProps<"sort">) {
       )}
       {placedItems.length > 0 && (
         <TapGuard contentKey={placedItems.length} style={styles.placedItems}>
-          {placedItems.map((item, index) => (
+          {placedItems.map((item) => (
             <PlacedItem
               key={item.id}
               item={item}
               groups={groups}
               groupId={findGroupId(grouping, item.id)}
-              isNewest={index === 0}
+              isNewest={item === lastPlacedItem}
               onPress={() => setMovingItem(item)}
             />
           ))}

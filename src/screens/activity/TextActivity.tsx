@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { findAnswerValue, toText } from "../../domain/answers";
 import type { ActivityOf } from "../../domain/content-schemas";
+import { getAnswerDraftId } from "../../domain/drafts";
 import { LIMITS } from "../../domain/records";
 import { isBlank } from "../../i18n/normalize";
 import { useActions, useInitialRecords } from "../../state/hooks";
@@ -18,7 +19,7 @@ const text = {
 
 export function TextActivity({ question }: { question: ActivityOf<"shortText"> }) {
   const { saveAnswer, saveDraft, deleteDraft } = useActions();
-  const draftId = `answer:${question.id}`;
+  const draftId = getAnswerDraftId(question.id);
   const storedText = useInitialRecords(
     (records) =>
       findDraftFields(records, draftId)?.text ??

@@ -1,12 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import {
-  findMissingViewpoint,
-  toggleTrait,
-  toGrouping,
-  UNKNOWN_OPTION_ID,
-  VIEWPOINTS,
-} from "../../domain/answers";
+import { findMissingViewpoint, toggleTrait, toGrouping, VIEWPOINTS } from "../../domain/answers";
 import type { Viewpoint } from "../../domain/answers";
 import type { ActivityOf } from "../../domain/content-schemas";
 import { AppText } from "../../ui/AppText";
@@ -14,7 +8,7 @@ import { FieldError } from "../../ui/FieldError";
 import { Row } from "../../ui/Flex";
 import { OptionRow } from "../../ui/Selectable";
 import { useAnnouncement } from "../../ui/use-announcement";
-import { UNKNOWN_OPTION_LABEL } from "../shared/labels";
+import { UNKNOWN_OPTION } from "../shared/labels";
 import { ActivityFrame } from "./ActivityFrame";
 import { useAnswer } from "./use-answer";
 import { ViewpointTabs } from "./ViewpointTabs";
@@ -29,7 +23,7 @@ const PROMPTS: Record<Viewpoint, string> = {
 const text = {
   instruction: "يمكن اختيار أكثر من صفة",
   missingSelf: "أختار صفة واحدة على الأقل لأتابع.",
-  missingOther: `أختار صفة أو «${UNKNOWN_OPTION_LABEL}» لأتابع.`,
+  missingOther: `أختار صفة أو «${UNKNOWN_OPTION.label}» لأتابع.`,
 };
 
 export function TraitsActivity({ question }: { question: ActivityOf<"selfVersusOthers"> }) {
@@ -39,10 +33,7 @@ export function TraitsActivity({ question }: { question: ActivityOf<"selfVersusO
   const [refusedViewpoint, setRefusedViewpoint] = useState<Viewpoint>();
   const chosenIds = grouping[viewpoint] ?? [];
   const previousViewpoint = VIEWPOINTS[VIEWPOINTS.indexOf(viewpoint) - 1];
-  const options =
-    viewpoint === "self"
-      ? question.options
-      : [...question.options, { id: UNKNOWN_OPTION_ID, label: UNKNOWN_OPTION_LABEL }];
+  const options = viewpoint === "self" ? question.options : [...question.options, UNKNOWN_OPTION];
   useAnnouncement(PROMPTS[viewpoint]);
 
   /** Next steps through the unanswered viewpoints before it leaves the activity. */

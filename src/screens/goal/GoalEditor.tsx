@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { getGoalDraftId } from "../../domain/drafts";
 import {
   getGoalFields,
   getUnmetParts,
@@ -31,7 +32,7 @@ import { TargetDateField } from "./TargetDateField";
 const text = {
   newTitle: "هدف جديد",
   editTitle: "تعديل الهدف",
-  metCount: (count: number) => `المعايير: ${formatFraction(count, SMART_PARTS.length)}`,
+  metCount: (count: number) => formatFraction(count, SMART_PARTS.length),
   textMissing: "أكتب هدفي أولًا.",
   statement: "هدفي في جملة واحدة",
   statementPlaceholder: "تظهر الجملة هنا حين أكتب هدفي.",
@@ -73,7 +74,7 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
   const { getNow } = useServices();
   const { saveGoal, showToast } = useActions();
   const { fields, isRestored, updateFields, deleteDraft, revertFields } = useDraft(
-    `goal:${goal?.id ?? "new"}`,
+    getGoalDraftId(goal?.id),
     getGoalFields(goal),
   );
   const [submitCount, setSubmitCount] = useState(0);

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import { formatDate, toLocalDate } from "../../i18n/dates";
 import { useServices } from "../../services/services";
+import { Button } from "../../ui/Button";
 import { Notice } from "../../ui/Notice";
 import { PickerField } from "../../ui/PickerField";
 import { SMART_LABELS } from "../shared/labels";
@@ -10,6 +11,7 @@ import { SMART_LABELS } from "../shared/labels";
 const text = {
   hint: "متى أنتهي؟ مثال: يوم امتحان الشهر القادم",
   placeholder: "أختار الموعد",
+  clear: "إزالة الموعد",
   notInFuture: `معيار «${SMART_LABELS.timeBound}» غير متحقق، لأن الموعد ليس بعد اليوم. يمكنني حفظ الهدف وتعديله لاحقًا.`,
 };
 
@@ -51,6 +53,7 @@ export function TargetDateField({ value, isMet, onChange }: Props) {
           message={text.notInFuture}
         />
       )}
+      {value !== "" && <Button variant="text" title={text.clear} onPress={() => onChange("")} />}
       {isPicking && (
         <DatePicker
           initialDate={value ? parseISO(value) : getNow()}

@@ -8,7 +8,6 @@ import type { BrowserState } from "./browser-state";
 const text = {
   matches: "تناسب ميولي",
   favourites: "المفضلة",
-  filters: "تصفية",
   openScale: "إلى المقياس",
 };
 
@@ -16,14 +15,12 @@ interface Props {
   state: BrowserState;
   hasResult: boolean;
   onChange: (changes: Partial<BrowserState>) => void;
-  onOpenFilters: () => void;
 }
 
 export function FilterChips({
   state: { onlyMatches, onlyFavourites },
   hasResult,
   onChange,
-  onOpenFilters,
 }: Props) {
   const { showToast } = useActions();
 
@@ -53,7 +50,6 @@ export function FilterChips({
         checked={onlyFavourites}
         onPress={() => onChange({ onlyFavourites: !onlyFavourites })}
       />
-      <Chip role="button" icon="sliders-horizontal" label={text.filters} onPress={onOpenFilters} />
     </Row>
   );
 }

@@ -7,7 +7,7 @@ import { Screen } from "../../layout/Screen";
 import { useRecords } from "../../state/hooks";
 import { findResult } from "../../state/selectors";
 import { IconButton } from "../../ui/Button";
-import { Column } from "../../ui/Flex";
+import { Column, Row } from "../../ui/Flex";
 import { SearchField } from "../../ui/SearchField";
 import { contentColumn } from "../../ui/theme";
 import { createBrowserState, EMPTY_BROWSER_STATE, showsSectorTiles } from "./browser-state";
@@ -17,7 +17,13 @@ import { FilterChips } from "./FilterChips";
 import { FilterSheet } from "./FilterSheet";
 import { SectorTiles } from "./SectorTiles";
 
-const text = { title: "المهن", search: "البحث عن مهنة أو مهمة", compare: "مقارنة المهن" };
+const text = {
+  title: "المهن",
+  search: "البحث عن مهنة أو مهمة",
+  placeholder: "مهنة أو مهمة",
+  filter: "تصفية",
+  compare: "مقارنة المهن",
+};
 
 export function OccupationBrowserScreen() {
   const params = useLocalSearchParams<BrowserParams>();
@@ -52,17 +58,22 @@ export function OccupationBrowserScreen() {
       }
     >
       <Column gap={8} style={[contentColumn, { paddingBottom: 8 }]}>
-        <SearchField
-          label={text.search}
-          value={state.query}
-          onChangeText={(query) => updateState({ query })}
-        />
-        <FilterChips
-          state={state}
-          hasResult={scores !== undefined}
-          onChange={updateState}
-          onOpenFilters={() => setIsFiltering(true)}
-        />
+        <Row gap={8} align="stretch">
+          <Column fill>
+            <SearchField
+              placeholder={text.placeholder}
+              label={text.search}
+              value={state.query}
+              onChangeText={(query) => updateState({ query })}
+            />
+          </Column>
+          <IconButton
+            icon="sliders-horizontal"
+            label={text.filter}
+            onPress={() => setIsFiltering(true)}
+          />
+        </Row>
+        <FilterChips state={state} hasResult={scores !== undefined} onChange={updateState} />
       </Column>
       {showsSectorTiles(listState) ? (
         <SectorTiles />

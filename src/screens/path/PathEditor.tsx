@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { findOccupation, getOccupation } from "../../content/occupations";
 import type { Occupation } from "../../domain/content-schemas";
+import { PATH_DRAFT_ID } from "../../domain/drafts";
 import { isReasonValid } from "../../domain/path-choice";
 import { LIMITS } from "../../domain/records";
 import type { Scores } from "../../domain/vocabulary";
@@ -9,6 +10,7 @@ import { Header } from "../../layout/Header";
 import { goBack } from "../../layout/navigation";
 import { Screen } from "../../layout/Screen";
 import { useActions, useInitialRecords } from "../../state/hooks";
+import { findDraftFields } from "../../state/selectors";
 import { useDraft } from "../../state/use-draft";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
@@ -49,10 +51,17 @@ export function PathEditor({ scores, preselected }: Props) {
     occupationId: existing?.occupationId ?? "",
     reason: existing?.reason ?? "",
   };
+  const draftReason = useInitialRecords(
+    (records) => findDraftFields(records, PATH_DRAFT_ID)?.reason,
+  );
+  // The saved reason is about the saved occupation. Text that is only in a draft is never dropped.
+  const isReasonStale =
+    preselected?.id !== savedFields.occupationId &&
+    (draftReason ?? savedFields.reason) === savedFields.reason;
   const { fields, isRestored, updateFields, deleteDraft, revertFields } = useDraft(
-    "path",
+    PATH_DRAFT_ID,
     savedFields,
-    preselected && { occupationId: preselected.id },
+    preselected && { occupationId: preselected.id, ...(isReasonStale && { reason: "" }) },
   );
   const [submitCount, setSubmitCount] = useState(0);
   const [isConfirming, setIsConfirming] = useState(false);

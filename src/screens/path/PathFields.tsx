@@ -72,12 +72,8 @@ export function PathFields({ occupation, onChange }: Props) {
         </Sheet>
       )}
       {openSheet === "occupation" && (
-        <Sheet
-          hasList
-          title={sectorFilter ? getSector(sectorFilter).label : text.pickOccupation}
-          onClose={closeSheet}
-        >
-          <OccupationPicker sector={sectorFilter} onPick={pickOccupation} />
+        <Sheet hasList title={sector?.label ?? text.pickOccupation} onClose={closeSheet}>
+          <OccupationPicker sector={sectorId} onPick={pickOccupation} />
         </Sheet>
       )}
     </>

@@ -2,14 +2,13 @@ import { useState } from "react";
 import { getOccupation } from "../../content/occupations";
 import { getEducationRoute } from "../../content/routes";
 import { canAddStep, countDoneSteps, getTermSteps, suggestSteps } from "../../domain/plans";
-import type { StepFields } from "../../domain/plans";
-import { LIMITS } from "../../domain/records";
 import type { Plan, PlanStep } from "../../domain/records";
 import { TERMS } from "../../domain/vocabulary";
 import type { Term } from "../../domain/vocabulary";
 import { Header } from "../../layout/Header";
 import { goBack } from "../../layout/navigation";
 import { Screen } from "../../layout/Screen";
+import { STEP_LIMIT_TOAST } from "../../state/actions/plans";
 import { useActions, useRecords } from "../../state/hooks";
 import { Button, IconButton } from "../../ui/Button";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
@@ -25,7 +24,6 @@ const text = {
   title: "خطتي",
   start: "أبدأ بخطوة مقترحة، أو أكتب خطوتي",
   done: "تم",
-  limit: `الحد الأقصى ${LIMITS.stepCount} خطوة. أحذف خطوة لأضيف غيرها.`,
   remove: "حذف الخطة",
   removeMessage: "ستُحذف هذه الخطة بكل خطواتها.",
   confirmRemove: "أحذف الخطة",
@@ -47,17 +45,9 @@ export function PlanEditor({ plan }: { plan: Plan }) {
     : [];
   const hasSteps = plan.steps.length > 0;
 
-  function checkStepLimit(): boolean {
-    if (!canAddStep(plan)) showToast({ message: text.limit, icon: "info" });
-    return canAddStep(plan);
-  }
-
-  function addSuggestion(suggestion: StepFields): void {
-    if (checkStepLimit()) addStep(plan.id, suggestion);
-  }
-
   function writeStep(term: Term): void {
-    if (checkStepLimit()) setEditing({ term });
+    if (canAddStep(plan)) setEditing({ term });
+    else showToast(STEP_LIMIT_TOAST);
   }
 
   function removePlan(): void {
@@ -97,7 +87,7 @@ export function PlanEditor({ plan }: { plan: Plan }) {
           suggestions={suggestions.filter((suggestion) => suggestion.term === term)}
           onToggleStep={(step) => updateStep(plan.id, { ...step, done: !step.done })}
           onEditStep={(step) => setEditing({ term, step })}
-          onAddSuggestion={addSuggestion}
+          onAddSuggestion={(suggestion) => addStep(plan.id, suggestion)}
           onWriteStep={() => writeStep(term)}
         />
       ))}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { getStepDraftId } from "../../domain/drafts";
 import { isStepTextValid } from "../../domain/plans";
 import { LIMITS } from "../../domain/records";
 import type { Plan, PlanStep } from "../../domain/records";
@@ -40,13 +41,13 @@ interface Props {
 
 export function StepSheet({ plan, step, initialTerm, onClose }: Props) {
   const { addStep, updateStep, deleteStep, restoreStep, showToast } = useActions();
-  const draft = useDraft(`step:${plan.id}:${step?.id ?? "new"}`, { text: step?.text ?? "" });
+  const draft = useDraft(getStepDraftId(plan.id, step?.id), { text: step?.text ?? "" });
   const [term, setTerm] = useState(initialTerm);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const fields = { text: draft.fields.text, term };
 
   function save(): void {
-    if (!isStepTextValid(fields.text)) return setIsSubmitted(true);
+    if (!isStepTextValid(fields.text)) return setSubmitCount(submitCount + 1);
     const isSaved = step ? updateStep(plan.id, { ...step, ...fields }) : addStep(plan.id, fields);
     if (!isSaved) return;
     draft.deleteDraft();
@@ -71,8 +72,7 @@ export function StepSheet({ plan, step, initialTerm, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          {/* The sheet covers the screen's own toast. */}
-          <ToastHost />
+          <ToastHost isCopy />
           <Row gap={8} align="stretch">
             {step && (
               <Button variant="destructive" title={text.remove} onPress={() => remove(step)} />
@@ -89,7 +89,8 @@ export function StepSheet({ plan, step, initialTerm, onClose }: Props) {
         value={fields.text}
         onChangeText={(value) => draft.updateFields({ text: value })}
         lengthLimit={LIMITS.stepLength}
-        error={isSubmitted && isBlank(fields.text) ? text.missing : undefined}
+        submitCount={submitCount}
+        error={submitCount > 0 && isBlank(fields.text) ? text.missing : undefined}
       />
       <ChoiceGroup
         layout="chips"

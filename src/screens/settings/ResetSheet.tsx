@@ -15,11 +15,11 @@ const text = {
 export function ResetSheet({ onClose }: { onClose: () => void }) {
   const { resetAllData } = useActions();
   const [typedWord, setTypedWord] = useState("");
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const isConfirmed = isResetConfirmed(typedWord);
 
   function confirm(): void {
-    if (!isConfirmed) return setIsSubmitted(true);
+    if (!isConfirmed) return setSubmitCount(submitCount + 1);
     onClose();
     resetAllData();
   }
@@ -38,7 +38,8 @@ export function ResetSheet({ onClose }: { onClose: () => void }) {
         value={typedWord}
         onChangeText={setTypedWord}
         autoCorrect={false}
-        error={isSubmitted && !isConfirmed ? text.mismatch : undefined}
+        submitCount={submitCount}
+        error={submitCount > 0 && !isConfirmed ? text.mismatch : undefined}
       />
     </ConfirmSheet>
   );

@@ -1,5 +1,7 @@
+import { router } from "expo-router";
 import { MessageScreen } from "../../layout/MessageScreen";
-import { goToStageMap } from "../../layout/navigation";
+import { goBack, goToStageMap } from "../../layout/navigation";
+import { useRecords } from "../../state/hooks";
 
 const text = {
   title: "هذه الصفحة غير موجودة",
@@ -7,14 +9,19 @@ const text = {
   action: "إلى المراحل",
 };
 
+const goToWelcome = (): void => router.replace("/welcome");
+
 export function NotFoundScreen() {
+  // Without a profile, Welcome is the only other route.
+  const hasProfile = useRecords(({ profile }) => profile !== null);
   return (
     <MessageScreen
       illustration="notFound"
       title={text.title}
       message={text.message}
       actionTitle={text.action}
-      onAction={goToStageMap}
+      onAction={hasProfile ? goToStageMap : goToWelcome}
+      onBack={hasProfile ? goBack : goToWelcome}
     />
   );
 }

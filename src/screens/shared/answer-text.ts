@@ -15,7 +15,7 @@ import type { AnswerValue } from "../../domain/records";
 import { isolateText } from "../../i18n/bidi";
 import { formatCommaList, formatFraction } from "../../i18n/format";
 import { isBlank } from "../../i18n/normalize";
-import { getLabels, UNKNOWN_OPTION_LABEL, VIEWPOINT_LABELS } from "./labels";
+import { getLabels, UNKNOWN_OPTION, VIEWPOINT_LABELS } from "./labels";
 
 const text = {
   sortScore: (fraction: string) => `وضعت ${fraction} في المكان الأنسب`,
@@ -28,6 +28,8 @@ const RATING_GROUPS = RATINGS.map((rating) => ({
   id: String(rating),
   label: formatFraction(rating, MAX_RATING),
 })).reverse();
+
+const VIEWPOINT_GROUPS = VIEWPOINTS.map((id) => ({ id, label: VIEWPOINT_LABELS[id] }));
 
 function formatGroups(groups: Option[], options: Option[], grouping: Grouping): string[] {
   return groups.flatMap((group) => {
@@ -69,9 +71,10 @@ export function formatAnswer(question: Question, value: AnswerValue | undefined)
     case "ratingList":
       return formatGroups(RATING_GROUPS, question.options, toGrouping(value));
     case "selfVersusOthers":
-      return VIEWPOINTS.map((viewpoint) => {
-        const traits = selectOptions(question.options, toGrouping(value)[viewpoint]);
-        return `${VIEWPOINT_LABELS[viewpoint]}: ${joinLabels(traits) || UNKNOWN_OPTION_LABEL}`;
-      });
+      return formatGroups(
+        VIEWPOINT_GROUPS,
+        [...question.options, UNKNOWN_OPTION],
+        toGrouping(value),
+      );
   }
 }

@@ -1,5 +1,6 @@
 import { getInclinationType } from "../../content/scale";
 import { getLevel, getSector, getSkill, getSubject } from "../../content/taxonomy";
+import { UNKNOWN_OPTION_ID } from "../../domain/answers";
 import type { Viewpoint } from "../../domain/answers";
 import type { Occupation } from "../../domain/content-schemas";
 import type { FitLevel } from "../../domain/fit";
@@ -20,7 +21,7 @@ export const VIEWPOINT_LABELS: Record<Viewpoint, string> = {
   teachers: "معلميّ",
 };
 
-export const UNKNOWN_OPTION_LABEL = "لا أعرف";
+export const UNKNOWN_OPTION = { id: UNKNOWN_OPTION_ID, label: "لا أعرف" };
 
 export const TERM_LABELS: Record<Term, string> = {
   short: "المدى القصير",

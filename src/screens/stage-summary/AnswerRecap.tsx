@@ -48,7 +48,7 @@ function RecapRow({ question }: { question: Question }) {
         icon="pencil"
         color={primary}
         label={text.edit(question.label)}
-        onPress={() => router.push(`/activities/${question.id}`)}
+        onPress={() => router.push(`/activities/${question.id}?from=summary`)}
       />
     </Row>
   );

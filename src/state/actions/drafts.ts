@@ -7,14 +7,13 @@ export interface DraftActions {
   deleteDraft: (draftId: string) => boolean;
 }
 
-export function createDraftActions({ getRecords, saveRecord }: ActionContext): DraftActions {
+export function createDraftActions({
+  getRecords,
+  saveRecord,
+  deleteDrafts,
+}: ActionContext): DraftActions {
   return {
     saveDraft: (draft) => saveRecord("drafts", upsertItem(getRecords().drafts, draft, "id")),
-
-    deleteDraft(draftId) {
-      const { drafts } = getRecords();
-      const others = drafts.filter(({ id }) => id !== draftId);
-      return others.length === drafts.length || saveRecord("drafts", others);
-    },
+    deleteDraft: (draftId) => deleteDrafts(({ id }) => id === draftId),
   };
 }

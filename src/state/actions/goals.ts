@@ -1,4 +1,5 @@
 import { insertItem, upsertItem } from "../../domain/collections";
+import { getGoalDraftId } from "../../domain/drafts";
 import { canAddGoal, isGoalValid } from "../../domain/goals";
 import type { Goal, GoalFields } from "../../domain/records";
 import type { ActionContext } from "../action-context";
@@ -15,6 +16,7 @@ export function createGoalActions({
   getRecords,
   getTimestamp,
   saveRecord,
+  deleteDrafts,
 }: ActionContext): GoalActions {
   return {
     saveGoal(fields, existing) {
@@ -27,9 +29,12 @@ export function createGoalActions({
     },
 
     deleteGoal(goalId) {
-      return saveRecord(
-        "goals",
-        getRecords().goals.filter((goal) => goal.id !== goalId),
+      return (
+        deleteDrafts(({ id }) => id === getGoalDraftId(goalId)) &&
+        saveRecord(
+          "goals",
+          getRecords().goals.filter((goal) => goal.id !== goalId),
+        )
       );
     },
 

@@ -1,9 +1,16 @@
 import { insertItem, upsertItem } from "../../domain/collections";
+import { isPlanDraft } from "../../domain/drafts";
 import { findOccupationPlan, isStepTextValid } from "../../domain/plans";
 import type { StepFields } from "../../domain/plans";
 import { LIMITS } from "../../domain/records";
 import type { PlanStep } from "../../domain/records";
 import type { ActionContext } from "../action-context";
+import type { Toast } from "../app-state";
+
+export const STEP_LIMIT_TOAST: Toast = {
+  message: `الحد الأقصى ${LIMITS.stepCount} خطوة. أحذف خطوة لأضيف غيرها.`,
+  icon: "info",
+};
 
 export interface PlanActions {
   /** Returns the id of the occupation's plan, created if needed, or undefined if saving failed. */
@@ -20,13 +27,18 @@ export function createPlanActions({
   getRecords,
   getTimestamp,
   saveRecord,
+  deleteDrafts,
+  store,
 }: ActionContext): PlanActions {
   function saveSteps(planId: string, changeSteps: (steps: PlanStep[]) => PlanStep[]): boolean {
     const { plans } = getRecords();
     const plan = plans.find(({ id }) => id === planId);
     if (!plan) return false;
     const steps = changeSteps(plan.steps);
-    if (steps.length > LIMITS.stepCount) return false;
+    if (steps.length > LIMITS.stepCount) {
+      store.setState({ toast: STEP_LIMIT_TOAST });
+      return false;
+    }
     return saveRecord(
       "plans",
       upsertItem(plans, { ...plan, steps, updatedAt: getTimestamp() }, "id"),
@@ -52,6 +64,7 @@ export function createPlanActions({
       return saveRecord("plans", [...plans, plan]) ? plan.id : undefined;
     },
     deletePlan: (planId) =>
+      deleteDrafts((draft) => isPlanDraft(draft, planId)) &&
       saveRecord(
         "plans",
         getRecords().plans.filter(({ id }) => id !== planId),

@@ -62,10 +62,18 @@ function renderNoteLines(): Html[] {
 }
 
 /** An empty section gets lines to fill in by hand. */
-function renderSection(name: keyof typeof EMPTY_LINES, body: Html | undefined, className?: string): Html {
+function renderSection(
+  name: keyof typeof EMPTY_LINES,
+  body: Html | undefined,
+  className?: string,
+): Html {
   return html`<section class="${className}">
     <h2>${SECTION_TITLES[name]}</h2>
-    ${body ?? html`<p class="muted">${EMPTY_LINES[name]}</p>${renderNoteLines()}`}
+    ${
+      body ??
+      html`<p class="muted">${EMPTY_LINES[name]}</p>
+        ${renderNoteLines()}`
+    }
   </section>`;
 }
 
@@ -125,16 +133,14 @@ export function renderReport(data: PortfolioData): string {
         ${renderSection("strengths", renderStrengths(data), "block")}
         ${renderSection("favourites", renderFavourites(data), "block")}
         ${renderSection("goals", renderGoals(data), "new-page")}
-        ${renderSection("plans", renderPlan(data))}
-        ${renderDiscussion(data)}
-${
+        ${renderSection("plans", renderPlan(data))} ${renderDiscussion(data)}
+        ${
           reflections &&
           html`<section class="new-page">
             <h2>${SECTION_TITLES.reflections}</h2>
             ${reflections}
           </section>`
         }
-        
       </body>
     </html>`.markup;
 }

@@ -21,7 +21,7 @@ export function TraitsFinding({ headline, records }: FindingProps) {
   const { rows, onlyOthers } = getTraitComparison(records.answers);
   return (
     <>
-      <Card title={headline}>
+      <Card title={headline} style={{ paddingHorizontal: 12 }}>
         <View>
           <Row gap={0} aria-hidden style={styles.header}>
             <View style={styles.traitCell} />
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   header: { paddingBottom: 4 },
   row: { minHeight: 44, borderTopWidth: 1 },
   traitCell: { flex: 3 },
-  columnLabel: { flex: 2, fontSize: 12 },
+  columnLabel: { flex: 2, fontSize: 11 },
   markCell: { flex: 2, alignItems: "center" },
   dot: { width: 6, height: 6, borderRadius: 3 },
 });
