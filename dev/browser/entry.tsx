@@ -10,24 +10,17 @@ import { AD_MODES, createFakeAds } from "../ads-fake";
 import { seedStorage } from "../seed/seed";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { showReport, showSharedText } from "./dialogs";
+import { previewParams } from "./params";
 import { PreviewFrame, setUpDocument } from "./PreviewFrame";
 import { applyStorageFault, browserStorage } from "./storage";
 
-// The parameters apply once: a reload keeps the stored data and uses the defaults.
-const params = new URLSearchParams(location.search);
-const takeParam = (name: string): string | undefined => {
-  const value = params.get(name) ?? undefined;
-  params.delete(name);
-  return value;
-};
-const [seedName, adMode, storageFault, scoreList, textSize] = [
-  "seed",
-  "ads",
-  "storage",
-  "scores",
-  "textSize",
-].map(takeParam);
-history.replaceState(null, "", params.size > 0 ? `?${params}` : location.pathname);
+const {
+  seed: seedName,
+  ads: adMode,
+  storage: storageFault,
+  scores: scoreList,
+  textSize,
+} = previewParams;
 
 const services: Services = {
   storage: browserStorage,
