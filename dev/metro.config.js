@@ -4,5 +4,7 @@ const { getDefaultConfig } = require("expo/metro-config");
 const config = getDefaultConfig(__dirname);
 // The app's source is outside this project root, and Fast Refresh needs it watched.
 config.watchFolders = [path.dirname(__dirname)];
+// Escaping would triple the size of the Arabic text in the exported preview.
+config.transformer.minifierConfig.output.ascii_only = false;
 
 module.exports = config;

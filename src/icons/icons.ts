@@ -1,8 +1,6 @@
 // Each icon is imported by subpath: the package root would add every icon to the bundle.
-import AirVentIcon from "lucide-react-native/icons/air-vent";
 import AmbulanceIcon from "lucide-react-native/icons/ambulance";
 import AmphoraIcon from "lucide-react-native/icons/amphora";
-import AppWindowIcon from "lucide-react-native/icons/app-window";
 import AppleIcon from "lucide-react-native/icons/apple";
 import ArmchairIcon from "lucide-react-native/icons/armchair";
 import ArrowRightIcon from "lucide-react-native/icons/arrow-right";
@@ -20,9 +18,7 @@ import BotIcon from "lucide-react-native/icons/bot";
 import BrainIcon from "lucide-react-native/icons/brain";
 import BrickWallIcon from "lucide-react-native/icons/brick-wall";
 import BriefcaseIcon from "lucide-react-native/icons/briefcase";
-import BubblesIcon from "lucide-react-native/icons/bubbles";
 import BugIcon from "lucide-react-native/icons/bug";
-import BuildingComplexIcon from "lucide-react-native/icons/building-complex";
 import BusIcon from "lucide-react-native/icons/bus";
 import CakeIcon from "lucide-react-native/icons/cake";
 import CalculatorIcon from "lucide-react-native/icons/calculator";
@@ -30,8 +26,6 @@ import CalendarIcon from "lucide-react-native/icons/calendar";
 import CalendarDaysIcon from "lucide-react-native/icons/calendar-days";
 import CameraIcon from "lucide-react-native/icons/camera";
 import CarIcon from "lucide-react-native/icons/car";
-import CarTaxiFrontIcon from "lucide-react-native/icons/car-taxi-front";
-import ChartColumnIcon from "lucide-react-native/icons/chart-column";
 import ChartLineIcon from "lucide-react-native/icons/chart-line";
 import CheckIcon from "lucide-react-native/icons/check";
 import ChefHatIcon from "lucide-react-native/icons/chef-hat";
@@ -58,7 +52,6 @@ import ConciergeBellIcon from "lucide-react-native/icons/concierge-bell";
 import CookingPotIcon from "lucide-react-native/icons/cooking-pot";
 import CpuIcon from "lucide-react-native/icons/cpu";
 import CroissantIcon from "lucide-react-native/icons/croissant";
-import DatabaseIcon from "lucide-react-native/icons/database";
 import DnaIcon from "lucide-react-native/icons/dna";
 import DoorOpenIcon from "lucide-react-native/icons/door-open";
 import DraftingCompassIcon from "lucide-react-native/icons/drafting-compass";
@@ -71,8 +64,6 @@ import EyeIcon from "lucide-react-native/icons/eye";
 import FaceSlightlySmilingIcon from "lucide-react-native/icons/face-slightly-smiling";
 import FactoryIcon from "lucide-react-native/icons/factory";
 import FeatherIcon from "lucide-react-native/icons/feather";
-import FilmIcon from "lucide-react-native/icons/film";
-import FingerprintPatternIcon from "lucide-react-native/icons/fingerprint-pattern";
 import FishIcon from "lucide-react-native/icons/fish";
 import FlameIcon from "lucide-react-native/icons/flame";
 import FlaskConicalIcon from "lucide-react-native/icons/flask-conical";
@@ -83,21 +74,16 @@ import FuelIcon from "lucide-react-native/icons/fuel";
 import Gamepad2Icon from "lucide-react-native/icons/gamepad-2";
 import GavelIcon from "lucide-react-native/icons/gavel";
 import GemIcon from "lucide-react-native/icons/gem";
-import GlobeIcon from "lucide-react-native/icons/globe";
 import GraduationCapIcon from "lucide-react-native/icons/graduation-cap";
-import Grid2x2Icon from "lucide-react-native/icons/grid-2x2";
 import HammerIcon from "lucide-react-native/icons/hammer";
-import HandIcon from "lucide-react-native/icons/hand";
 import HandCoinsIcon from "lucide-react-native/icons/hand-coins";
 import HandHeartIcon from "lucide-react-native/icons/hand-heart";
 import HandHelpingIcon from "lucide-react-native/icons/hand-helping";
 import HandshakeIcon from "lucide-react-native/icons/handshake";
 import HardHatIcon from "lucide-react-native/icons/hard-hat";
-import HeadsetIcon from "lucide-react-native/icons/headset";
 import HeartIcon from "lucide-react-native/icons/heart";
 import HeartHandshakeIcon from "lucide-react-native/icons/heart-handshake";
 import HeartPulseIcon from "lucide-react-native/icons/heart-pulse";
-import HexagonIcon from "lucide-react-native/icons/hexagon";
 import HotelIcon from "lucide-react-native/icons/hotel";
 import HourglassIcon from "lucide-react-native/icons/hourglass";
 import HouseIcon from "lucide-react-native/icons/house";
@@ -111,7 +97,6 @@ import LayersIcon from "lucide-react-native/icons/layers";
 import LayoutGridIcon from "lucide-react-native/icons/layout-grid";
 import LeafIcon from "lucide-react-native/icons/leaf";
 import LibraryIcon from "lucide-react-native/icons/library";
-import LibraryBigIcon from "lucide-react-native/icons/library-big";
 import LightbulbIcon from "lucide-react-native/icons/lightbulb";
 import LockIcon from "lucide-react-native/icons/lock";
 import MapIcon from "lucide-react-native/icons/map";
@@ -124,7 +109,6 @@ import MicroscopeIcon from "lucide-react-native/icons/microscope";
 import MilkIcon from "lucide-react-native/icons/milk";
 import MotorbikeIcon from "lucide-react-native/icons/motorbike";
 import MountainIcon from "lucide-react-native/icons/mountain";
-import NetworkIcon from "lucide-react-native/icons/network";
 import NewspaperIcon from "lucide-react-native/icons/newspaper";
 import PackageIcon from "lucide-react-native/icons/package";
 import PaintRollerIcon from "lucide-react-native/icons/paint-roller";
@@ -138,7 +122,6 @@ import PersonWheelchairMobilityIcon from "lucide-react-native/icons/person-wheel
 import PickaxeIcon from "lucide-react-native/icons/pickaxe";
 import PillIcon from "lucide-react-native/icons/pill";
 import PlaneIcon from "lucide-react-native/icons/plane";
-import PlugIcon from "lucide-react-native/icons/plug";
 import PlugZapIcon from "lucide-react-native/icons/plug-zap";
 import PlusIcon from "lucide-react-native/icons/plus";
 import PresentationIcon from "lucide-react-native/icons/presentation";
@@ -163,23 +146,18 @@ import ShieldIcon from "lucide-react-native/icons/shield";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import ShipIcon from "lucide-react-native/icons/ship";
 import ShirtIcon from "lucide-react-native/icons/shirt";
-import ShoppingBagIcon from "lucide-react-native/icons/shopping-bag";
 import ShovelIcon from "lucide-react-native/icons/shovel";
 import ShuffleIcon from "lucide-react-native/icons/shuffle";
-import SigmaIcon from "lucide-react-native/icons/sigma";
 import SignpostIcon from "lucide-react-native/icons/signpost";
 import SlidersHorizontalIcon from "lucide-react-native/icons/sliders-horizontal";
 import SlidersVerticalIcon from "lucide-react-native/icons/sliders-vertical";
 import SmartphoneIcon from "lucide-react-native/icons/smartphone";
-import SofaIcon from "lucide-react-native/icons/sofa";
 import SolarPanelIcon from "lucide-react-native/icons/solar-panel";
 import SparklesIcon from "lucide-react-native/icons/sparkles";
 import SpoolIcon from "lucide-react-native/icons/spool";
-import SprayCanIcon from "lucide-react-native/icons/spray-can";
 import SproutIcon from "lucide-react-native/icons/sprout";
 import SquareIcon from "lucide-react-native/icons/square";
 import SquareCheckIcon from "lucide-react-native/icons/square-check";
-import StampIcon from "lucide-react-native/icons/stamp";
 import StarIcon from "lucide-react-native/icons/star";
 import StethoscopeIcon from "lucide-react-native/icons/stethoscope";
 import StoreIcon from "lucide-react-native/icons/store";
@@ -201,12 +179,9 @@ import TruckIcon from "lucide-react-native/icons/truck";
 import UserRoundIcon from "lucide-react-native/icons/user-round";
 import UsersIcon from "lucide-react-native/icons/users";
 import UtensilsIcon from "lucide-react-native/icons/utensils";
-import VideoIcon from "lucide-react-native/icons/video";
 import VolleyballIcon from "lucide-react-native/icons/volleyball";
 import VoteIcon from "lucide-react-native/icons/vote";
 import WalletIcon from "lucide-react-native/icons/wallet";
-import WashingMachineIcon from "lucide-react-native/icons/washing-machine";
-import WheatIcon from "lucide-react-native/icons/wheat";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import WindIcon from "lucide-react-native/icons/wind";
 import WrenchIcon from "lucide-react-native/icons/wrench";
@@ -214,10 +189,8 @@ import XIcon from "lucide-react-native/icons/x";
 import ZapIcon from "lucide-react-native/icons/zap";
 
 export const icons = {
-  "air-vent": AirVentIcon,
   ambulance: AmbulanceIcon,
   amphora: AmphoraIcon,
-  "app-window": AppWindowIcon,
   apple: AppleIcon,
   armchair: ArmchairIcon,
   "arrow-right": ArrowRightIcon,
@@ -235,9 +208,7 @@ export const icons = {
   brain: BrainIcon,
   "brick-wall": BrickWallIcon,
   briefcase: BriefcaseIcon,
-  bubbles: BubblesIcon,
   bug: BugIcon,
-  "building-complex": BuildingComplexIcon,
   bus: BusIcon,
   cake: CakeIcon,
   calculator: CalculatorIcon,
@@ -245,8 +216,6 @@ export const icons = {
   "calendar-days": CalendarDaysIcon,
   camera: CameraIcon,
   car: CarIcon,
-  "car-taxi-front": CarTaxiFrontIcon,
-  "chart-column": ChartColumnIcon,
   "chart-line": ChartLineIcon,
   check: CheckIcon,
   "chef-hat": ChefHatIcon,
@@ -273,7 +242,6 @@ export const icons = {
   "cooking-pot": CookingPotIcon,
   cpu: CpuIcon,
   croissant: CroissantIcon,
-  database: DatabaseIcon,
   dna: DnaIcon,
   "door-open": DoorOpenIcon,
   "drafting-compass": DraftingCompassIcon,
@@ -286,8 +254,6 @@ export const icons = {
   "face-slightly-smiling": FaceSlightlySmilingIcon,
   factory: FactoryIcon,
   feather: FeatherIcon,
-  film: FilmIcon,
-  "fingerprint-pattern": FingerprintPatternIcon,
   fish: FishIcon,
   flame: FlameIcon,
   "flask-conical": FlaskConicalIcon,
@@ -298,21 +264,16 @@ export const icons = {
   "gamepad-2": Gamepad2Icon,
   gavel: GavelIcon,
   gem: GemIcon,
-  globe: GlobeIcon,
   "graduation-cap": GraduationCapIcon,
-  "grid-2x2": Grid2x2Icon,
   hammer: HammerIcon,
-  hand: HandIcon,
   "hand-coins": HandCoinsIcon,
   "hand-heart": HandHeartIcon,
   "hand-helping": HandHelpingIcon,
   handshake: HandshakeIcon,
   "hard-hat": HardHatIcon,
-  headset: HeadsetIcon,
   heart: HeartIcon,
   "heart-handshake": HeartHandshakeIcon,
   "heart-pulse": HeartPulseIcon,
-  hexagon: HexagonIcon,
   hotel: HotelIcon,
   hourglass: HourglassIcon,
   house: HouseIcon,
@@ -326,7 +287,6 @@ export const icons = {
   "layout-grid": LayoutGridIcon,
   leaf: LeafIcon,
   library: LibraryIcon,
-  "library-big": LibraryBigIcon,
   lightbulb: LightbulbIcon,
   lock: LockIcon,
   map: MapIcon,
@@ -339,7 +299,6 @@ export const icons = {
   milk: MilkIcon,
   motorbike: MotorbikeIcon,
   mountain: MountainIcon,
-  network: NetworkIcon,
   newspaper: NewspaperIcon,
   package: PackageIcon,
   "paint-roller": PaintRollerIcon,
@@ -353,7 +312,6 @@ export const icons = {
   pickaxe: PickaxeIcon,
   pill: PillIcon,
   plane: PlaneIcon,
-  plug: PlugIcon,
   "plug-zap": PlugZapIcon,
   plus: PlusIcon,
   presentation: PresentationIcon,
@@ -378,23 +336,18 @@ export const icons = {
   "shield-check": ShieldCheckIcon,
   ship: ShipIcon,
   shirt: ShirtIcon,
-  "shopping-bag": ShoppingBagIcon,
   shovel: ShovelIcon,
   shuffle: ShuffleIcon,
-  sigma: SigmaIcon,
   signpost: SignpostIcon,
   "sliders-horizontal": SlidersHorizontalIcon,
   "sliders-vertical": SlidersVerticalIcon,
   smartphone: SmartphoneIcon,
-  sofa: SofaIcon,
   "solar-panel": SolarPanelIcon,
   sparkles: SparklesIcon,
   spool: SpoolIcon,
-  "spray-can": SprayCanIcon,
   sprout: SproutIcon,
   square: SquareIcon,
   "square-check": SquareCheckIcon,
-  stamp: StampIcon,
   star: StarIcon,
   stethoscope: StethoscopeIcon,
   store: StoreIcon,
@@ -416,12 +369,9 @@ export const icons = {
   "user-round": UserRoundIcon,
   users: UsersIcon,
   utensils: UtensilsIcon,
-  video: VideoIcon,
   volleyball: VolleyballIcon,
   vote: VoteIcon,
   wallet: WalletIcon,
-  "washing-machine": WashingMachineIcon,
-  wheat: WheatIcon,
   "wifi-off": WifiOffIcon,
   wind: WindIcon,
   wrench: WrenchIcon,

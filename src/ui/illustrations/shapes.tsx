@@ -1,5 +1,3 @@
-"use no memo"; // Memoization would triple the bytecode of these static shapes.
-
 import { Circle, G, Path } from "react-native-svg";
 import type { Colors, Tint } from "../theme";
 

@@ -1,5 +1,3 @@
-"use no memo"; // Memoization would triple the bytecode of these static shapes.
-
 import { Circle, Path, Rect } from "react-native-svg";
 import { Icon, Line, Star } from "./shapes";
 import type { SceneProps } from "./shapes";

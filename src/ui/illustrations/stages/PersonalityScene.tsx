@@ -1,5 +1,3 @@
-"use no memo"; // Memoization would triple the bytecode of these static shapes.
-
 import { G, Path } from "react-native-svg";
 import { Bust, Cloud, Icon, Line, Star, Tree } from "../shapes";
 import type { SceneProps } from "../shapes";

@@ -1,5 +1,3 @@
-"use no memo"; // Memoization would triple the bytecode of these static shapes.
-
 import { Circle, Path } from "react-native-svg";
 import { Cloud, Line, Tree } from "../shapes";
 import type { SceneProps } from "../shapes";
