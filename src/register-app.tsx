@@ -4,6 +4,7 @@ import { Fragment } from "react";
 import type { ComponentType, ReactNode } from "react";
 import { ServicesContext } from "./services/services";
 import type { Services } from "./services/services";
+import { ThemeProvider } from "./ui/ThemeProvider";
 
 const routes = require.context("./app");
 
@@ -13,9 +14,11 @@ export function registerApp(
 ): void {
   registerRootComponent(() => (
     <ServicesContext value={services}>
-      <Wrapper>
-        <ExpoRoot context={routes} />
-      </Wrapper>
+      <ThemeProvider>
+        <Wrapper>
+          <ExpoRoot context={routes} />
+        </Wrapper>
+      </ThemeProvider>
     </ServicesContext>
   ));
 }

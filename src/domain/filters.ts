@@ -15,7 +15,7 @@ export interface OccupationFilters {
   type?: TypeCode;
 }
 
-export function matchesFilters(occupation: Occupation, filters: OccupationFilters): boolean {
+function matchesFilters(occupation: Occupation, filters: OccupationFilters): boolean {
   const { sector, level, maxLevel, environment, type } = filters;
   return (
     (!sector || occupation.sector === sector) &&

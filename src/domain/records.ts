@@ -109,12 +109,12 @@ export type Answer = v.InferOutput<typeof AnswerSchema>;
 export type AnswerValue = Answer["value"];
 export type ScaleAttempt = v.InferOutput<typeof ScaleAttemptSchema>;
 export type FinishedAttempt = v.InferOutput<typeof FinishedAttemptSchema>;
-export type Favourite = v.InferOutput<typeof FavouriteSchema>;
+type Favourite = v.InferOutput<typeof FavouriteSchema>;
 export type GoalFields = v.InferOutput<typeof GoalFieldsSchema>;
 export type Goal = v.InferOutput<typeof GoalSchema>;
 export type PlanStep = v.InferOutput<typeof PlanStepSchema>;
 export type Plan = v.InferOutput<typeof PlanSchema>;
-export type PathChoice = v.InferOutput<typeof PathChoiceSchema>;
+type PathChoice = v.InferOutput<typeof PathChoiceSchema>;
 export type Draft = v.InferOutput<typeof DraftSchema>;
 
 /** Everything that is stored. Each property is one storage key. */

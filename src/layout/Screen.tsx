@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
-import { useState } from "react";
-import type { ReactNode } from "react";
+import { createContext, memo, use, useState } from "react";
+import type { Context, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
@@ -9,6 +9,15 @@ import { ScrollToViewContext, useScrollToView } from "../ui/scroll";
 import { TapGuard } from "../ui/TapGuard";
 import { contentColumn, spacing, useColors } from "../ui/theme";
 import { ToastHost } from "./ToastHost";
+
+// The keyboard-aware views are costly to render. Their content reaches them through context, so
+// that a tap or a keystroke updates the content without rendering the views again.
+const BodyContext = createContext<ReactNode>(null);
+const FooterContext = createContext<ReactNode>(null);
+
+function Slot({ context }: { context: Context<ReactNode> }) {
+  return use(context);
+}
 
 interface Props {
   header?: ReactNode;
@@ -26,29 +35,31 @@ export function Screen({ header, footer, banner, hasList, children }: Props) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
+  const footerContent = (
+    <>
+      {isFocused && <ToastHost />}
+      {footer && <View style={[contentColumn, styles.footer]}>{footer}</View>}
+      {banner}
+    </>
+  );
   return (
     <TapGuard contentKey={isFocused} style={[styles.fill, { backgroundColor: background }]}>
       {header ?? <View style={{ height: insets.top }} />}
       {hasList ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollingBody footerHeight={footerHeight}>{children}</ScrollingBody>
+        <BodyContext value={children}>
+          <ScrollingBody footerHeight={footerHeight} />
+        </BodyContext>
       )}
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={{ paddingBottom: insets.bottom, backgroundColor: background }}
-        >
-          {isFocused && <ToastHost />}
-          {footer && <View style={[contentColumn, styles.footer]}>{footer}</View>}
-          {banner}
-        </View>
-      </KeyboardStickyView>
+      <FooterContext value={footerContent}>
+        <StickyFooter onResize={setFooterHeight} />
+      </FooterContext>
     </TapGuard>
   );
 }
 
-function ScrollingBody({ footerHeight, children }: { footerHeight: number; children: ReactNode }) {
+const ScrollingBody = memo(function ScrollingBody({ footerHeight }: { footerHeight: number }) {
   const { scrollRef, contentRef, scrollToView } = useScrollToView<KeyboardAwareScrollViewRef>();
   return (
     <KeyboardAwareScrollView
@@ -60,11 +71,32 @@ function ScrollingBody({ footerHeight, children }: { footerHeight: number; child
       contentContainerStyle={styles.grow}
     >
       <View ref={contentRef} style={[contentColumn, styles.grow, styles.content]}>
-        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        <ScrollToViewContext value={scrollToView}>
+          <Slot context={BodyContext} />
+        </ScrollToViewContext>
       </View>
     </KeyboardAwareScrollView>
   );
-}
+});
+
+const StickyFooter = memo(function StickyFooter({
+  onResize,
+}: {
+  onResize: (height: number) => void;
+}) {
+  const { background } = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View
+        onLayout={({ nativeEvent }) => onResize(nativeEvent.layout.height)}
+        style={{ paddingBottom: insets.bottom, backgroundColor: background }}
+      >
+        <Slot context={FooterContext} />
+      </View>
+    </KeyboardStickyView>
+  );
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

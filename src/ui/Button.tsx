@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import type { IconName } from "../icons/icons";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
+import { memoizeRow } from "./memoize-row";
 import { radii, useColors } from "./theme";
 import type { Colors } from "./theme";
 import { Touchable } from "./Touchable";
@@ -29,7 +30,7 @@ interface ButtonProps extends TouchableProps {
   icon?: IconName;
 }
 
-export function Button({
+export const Button = memoizeRow(function Button({
   title,
   variant = "primary",
   icon,
@@ -49,7 +50,7 @@ export function Button({
       </AppText>
     </Touchable>
   );
-}
+}, "onPress");
 
 interface IconButtonProps extends TouchableProps {
   icon: IconName;

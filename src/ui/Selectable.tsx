@@ -5,6 +5,7 @@ import type { IconName } from "../icons/icons";
 import { AppText } from "./AppText";
 import { Column } from "./Flex";
 import { Icon } from "./Icon";
+import { memoizeRow } from "./memoize-row";
 import { radii, useColors } from "./theme";
 import { Touchable } from "./Touchable";
 
@@ -17,26 +18,29 @@ interface SelectionProps {
   style?: StyleProp<ViewStyle>;
 }
 
-interface SelectableProps extends SelectionProps {
-  /** Receives the foreground color of the current state. */
-  children: (color: string) => ReactNode;
+function useForeground(checked: boolean | undefined): string {
+  const colors = useColors();
+  return checked ? colors.tints.primary.text : colors.text;
 }
 
-export function Selectable({
+function Selectable({
+  role,
   label,
   hint,
   checked,
+  onPress,
   style,
   children,
-  ...touchableProps
-}: SelectableProps) {
+}: SelectionProps & { children: ReactNode }) {
   const colors = useColors();
   const tint = colors.tints.primary;
   return (
     <Touchable
+      role={role}
       aria-label={label}
       aria-checked={checked}
       accessibilityHint={hint}
+      onPress={onPress}
       style={[
         styles.selectable,
         {
@@ -45,74 +49,137 @@ export function Selectable({
         },
         style,
       ]}
-      {...touchableProps}
     >
-      {children(checked ? tint.text : colors.text)}
+      {children}
     </Touchable>
   );
 }
 
 interface OptionRowProps extends SelectionProps {
-  description?: string;
   icon?: IconName;
 }
 
-export function OptionRow({ description, icon, style, ...selectionProps }: OptionRowProps) {
+export const OptionRow = memoizeRow(function OptionRow({
+  role,
+  label,
+  hint,
+  icon,
+  checked,
+  onPress,
+  style,
+}: OptionRowProps) {
   const colors = useColors();
-  const { role, label, checked } = selectionProps;
+  const color = useForeground(checked);
   const checkedIcon = role === "radio" ? "circle-check" : "square-check";
   const uncheckedIcon = role === "radio" ? "circle" : "square";
   return (
-    <Selectable hint={description} style={[styles.row, style]} {...selectionProps}>
-      {(color) => (
-        <>
-          {icon && <Icon name={icon} size={22} color={colors.primary} />}
-          <Column gap={0} fill>
-            <AppText variant="label" color={color}>
-              {label}
-            </AppText>
-            {description && (
-              <AppText variant="caption" secondary>
-                {description}
-              </AppText>
-            )}
-          </Column>
-          <Icon
-            name={checked ? checkedIcon : uncheckedIcon}
-            size={22}
-            color={checked ? color : colors.inputBorder}
-          />
-        </>
-      )}
+    <Selectable
+      role={role}
+      label={label}
+      hint={hint}
+      checked={checked}
+      onPress={onPress}
+      style={[styles.row, style]}
+    >
+      {icon && <Icon name={icon} size={22} color={colors.primary} />}
+      <Column gap={0} fill>
+        <AppText variant="label" color={color}>
+          {label}
+        </AppText>
+        {hint && (
+          <AppText variant="caption" secondary>
+            {hint}
+          </AppText>
+        )}
+      </Column>
+      <Icon
+        name={checked ? checkedIcon : uncheckedIcon}
+        size={22}
+        color={checked ? color : colors.inputBorder}
+      />
     </Selectable>
   );
+}, "onPress");
+
+export const Chip = memoizeRow(function Chip({
+  role,
+  label,
+  hint,
+  icon,
+  checked,
+  onPress,
+}: OptionRowProps) {
+  const color = useForeground(checked);
+  const visibleIcon = checked ? "check" : icon;
+  return (
+    <Selectable
+      role={role}
+      label={label}
+      hint={hint}
+      checked={checked}
+      onPress={onPress}
+      style={styles.chip}
+    >
+      {visibleIcon && <Icon name={visibleIcon} size={16} color={color} />}
+      <AppText variant="captionStrong" color={color} style={styles.chipLabel}>
+        {label}
+      </AppText>
+    </Selectable>
+  );
+}, "onPress");
+
+interface SegmentProps extends Omit<OptionRowProps, "role"> {
+  /** The visible text, when it is shorter than the accessible label. */
+  title?: string;
+  size?: "small" | "medium" | "large";
 }
 
-export function Chip({ icon, style, ...selectionProps }: SelectionProps & { icon?: IconName }) {
-  const visibleIcon = selectionProps.checked ? "check" : icon;
+const SEGMENT_SIZES = {
+  small: { variant: "captionStrong", iconSize: 20 },
+  medium: { variant: "label", iconSize: 24 },
+  large: { variant: "heading", iconSize: 30 },
+} as const;
+
+/** One of a row of radio buttons, with its icon above its text. */
+export const Segment = memoizeRow(function Segment({
+  label,
+  title,
+  hint,
+  icon,
+  size = "medium",
+  checked,
+  onPress,
+  style,
+}: SegmentProps) {
+  const { primary } = useColors();
+  const color = useForeground(checked);
+  const { variant, iconSize } = SEGMENT_SIZES[size];
   return (
-    <Selectable style={[styles.chip, style]} {...selectionProps}>
-      {(color) => (
-        <>
-          {visibleIcon && <Icon name={visibleIcon} size={16} color={color} />}
-          <AppText variant="captionStrong" color={color} style={styles.chipLabel}>
-            {selectionProps.label}
-          </AppText>
-        </>
-      )}
+    <Selectable
+      role="radio"
+      label={label}
+      hint={hint}
+      checked={checked}
+      onPress={onPress}
+      style={[styles.segment, style]}
+    >
+      {icon && <Icon name={icon} size={iconSize} color={primary} />}
+      <AppText variant={variant} color={color} centered>
+        {title ?? label}
+      </AppText>
     </Selectable>
   );
-}
+}, "onPress");
 
 const styles = StyleSheet.create({
   selectable: {
-    flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 1.5,
     borderRadius: radii.button,
   },
-  row: { gap: 10, minHeight: 52, paddingHorizontal: 12, paddingVertical: 8 },
-  chip: { gap: 6, maxWidth: "100%", paddingHorizontal: 10 },
+  row: { flexDirection: "row", gap: 10, minHeight: 52, paddingHorizontal: 12, paddingVertical: 8 },
+  chip: { flexDirection: "row", gap: 6, maxWidth: "100%", paddingHorizontal: 10 },
   chipLabel: { flexShrink: 1 },
+  segment: { flexGrow: 1, paddingHorizontal: 2 },
 });

@@ -1,4 +1,4 @@
-import { useColorScheme } from "react-native";
+import { createContext, use } from "react";
 
 /** `solid` draws shapes on a surface; `text` is legible on `container`. */
 export interface Tint {
@@ -93,8 +93,10 @@ export const fonts = {
   bold: "ReadexPro-Bold",
 } as const;
 
+export const ColorsContext = createContext(lightColors);
+
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? darkColors : lightColors;
+  return use(ColorsContext);
 }
 
 /** The hue of a list position. The six hues repeat in order. */

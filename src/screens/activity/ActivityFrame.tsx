@@ -37,7 +37,7 @@ interface Props {
 
 export function ActivityFrame({
   activity,
-  title = activity.prompt,
+  title,
   onSubmit,
   onPrevious,
   primaryAction,
@@ -104,7 +104,7 @@ export function ActivityFrame({
         {!activity.required && activity.type !== "reading" && <Tag label={text.optional} />}
       </Row>
       <Column gap={2}>
-        <Heading variant="title">{title}</Heading>
+        <Heading variant="title">{title ?? activity.prompt}</Heading>
         {"hint" in activity && <AppText secondary>{activity.hint}</AppText>}
       </Column>
       {activity.recallIds && <RecalledAnswers activityIds={activity.recallIds} />}

@@ -36,7 +36,7 @@ export function SingleChoiceInput({ question, value, onChange }: InputProps<"sin
             <OptionRow
               role="radio"
               label={label}
-              description={description}
+              hint={description}
               icon={icon}
               checked={id === value}
               onPress={() => onChange(id)}
@@ -94,7 +94,7 @@ export function MultipleChoiceInput({ question, value, onChange }: InputProps<"m
           key={id}
           role="checkbox"
           label={label}
-          description={chosenIds.includes(id) ? (feedback ?? description) : description}
+          hint={chosenIds.includes(id) ? (feedback ?? description) : description}
           icon={icon}
           checked={chosenIds.includes(id)}
           onPress={() => toggleOption(id)}

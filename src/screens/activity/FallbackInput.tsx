@@ -45,7 +45,7 @@ export function FallbackInput({ question, value, onChange }: InputProps<"fallbac
                 role="radio"
                 icon={occupation.icon}
                 label={occupation.name}
-                description={getEducationRoute(occupation).duration}
+                hint={getEducationRoute(occupation).duration}
                 checked={occupation.id === value}
                 onPress={() => onChange(occupation.id)}
               />

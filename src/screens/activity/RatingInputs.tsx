@@ -4,63 +4,74 @@ import { findGroupId, MAX_RATING, moveToGroup, RATINGS, toGrouping } from "../..
 import { formatFraction } from "../../i18n/format";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
+import { DeferredList } from "../../ui/Deferred";
+import { FieldLabel } from "../../ui/FieldLabel";
 import { Column, Row } from "../../ui/Flex";
-import { Selectable } from "../../ui/Selectable";
+import { memoizeRow } from "../../ui/memoize-row";
+import { Segment } from "../../ui/Selectable";
 import type { InputProps } from "./input-props";
 
-interface ScaleProps {
+interface CardProps {
   label: string;
+  description?: string;
   lowLabel: string;
   highLabel: string;
-  rating: number | undefined;
+  /** The rating as text, which is also its group id in a rating list. */
+  rating: string | undefined;
   onChange: (rating: number) => void;
+  error?: ReactNode;
 }
 
-function RatingScale({ label, lowLabel, highLabel, rating, onChange }: ScaleProps) {
+const RatingCard = memoizeRow(function RatingCard({
+  label,
+  description,
+  lowLabel,
+  highLabel,
+  rating,
+  onChange,
+  error,
+}: CardProps) {
   return (
-    <Column gap={4}>
-      <Row gap={6} role="radiogroup" aria-label={label}>
-        {RATINGS.map((option) => (
-          <Selectable
-            key={option}
-            role="radio"
-            label={`${label}: ${formatFraction(option, MAX_RATING)}`}
-            checked={option === rating}
-            onPress={() => onChange(option)}
-            style={styles.rating}
-          >
-            {(color) => (
-              <AppText variant={option === rating ? "heading" : "body"} color={color}>
-                {option}
-              </AppText>
-            )}
-          </Selectable>
-        ))}
-      </Row>
-      <Row style={styles.legend}>
-        <AppText variant="caption" secondary style={styles.legendLabel}>
-          {lowLabel}
-        </AppText>
-        <AppText variant="caption" secondary style={styles.legendLabel}>
-          {highLabel}
-        </AppText>
-      </Row>
-    </Column>
+    <Card style={styles.card}>
+      <FieldLabel label={label} hint={description} />
+      {error}
+      <Column gap={4}>
+        <Row gap={6} role="radiogroup" aria-label={label}>
+          {RATINGS.map((option) => (
+            <Segment
+              key={option}
+              label={`${label}: ${formatFraction(option, MAX_RATING)}`}
+              title={String(option)}
+              size={String(option) === rating ? "large" : "medium"}
+              checked={String(option) === rating}
+              onPress={() => onChange(option)}
+              style={styles.rating}
+            />
+          ))}
+        </Row>
+        <Row style={styles.legend}>
+          {[lowLabel, highLabel].map((legendLabel) => (
+            <AppText key={legendLabel} variant="caption" secondary style={styles.legendLabel}>
+              {legendLabel}
+            </AppText>
+          ))}
+        </Row>
+      </Column>
+    </Card>
   );
-}
+}, "onChange");
 
 export function RatingInput({ question, value, onChange }: InputProps<"rating">) {
   const { label, lowLabel, highLabel } = question;
+  const rating = RATINGS.find((option) => option === value)?.toString();
   return (
-    <Card style={styles.card}>
-      <RatingScale
-        label={label}
-        lowLabel={lowLabel}
-        highLabel={highLabel}
-        rating={Number(value)}
-        onChange={onChange}
-      />
-    </Card>
+    <RatingCard
+      label={label}
+      lowLabel={lowLabel}
+      highLabel={highLabel}
+      rating={rating}
+      onChange={onChange}
+    />
   );
 }
 
@@ -72,26 +83,22 @@ interface RatingListProps extends InputProps<"ratingList"> {
 export function RatingListInput({ question, value, onChange, error }: RatingListProps) {
   const grouping = toGrouping(value);
   const firstUnrated = question.options.find(({ id }) => !findGroupId(grouping, id));
-  return question.options.map((option) => (
-    <Card key={option.id} style={styles.card}>
-      <Column gap={0}>
-        <AppText variant="label">{option.label}</AppText>
-        {option.description && (
-          <AppText variant="caption" secondary>
-            {option.description}
-          </AppText>
-        )}
-      </Column>
-      {option === firstUnrated && error}
-      <RatingScale
-        label={option.label}
-        lowLabel={question.lowLabel}
-        highLabel={question.highLabel}
-        rating={Number(findGroupId(grouping, option.id))}
-        onChange={(rating) => onChange(moveToGroup(grouping, option.id, String(rating)))}
-      />
-    </Card>
-  ));
+  return (
+    <DeferredList immediateCount={4}>
+      {question.options.map((option) => (
+        <RatingCard
+          key={option.id}
+          label={option.label}
+          description={option.description}
+          lowLabel={question.lowLabel}
+          highLabel={question.highLabel}
+          rating={findGroupId(grouping, option.id)}
+          onChange={(rating) => onChange(moveToGroup(grouping, option.id, String(rating)))}
+          error={option === firstUnrated && error}
+        />
+      ))}
+    </DeferredList>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,10 +2,8 @@ import { StyleSheet } from "react-native";
 import { VIEWPOINTS } from "../../domain/answers";
 import type { Grouping, Viewpoint } from "../../domain/answers";
 import type { IconName } from "../../icons/icons";
-import { AppText } from "../../ui/AppText";
 import { Row } from "../../ui/Flex";
-import { Icon } from "../../ui/Icon";
-import { Selectable } from "../../ui/Selectable";
+import { Segment } from "../../ui/Selectable";
 import { VIEWPOINT_LABELS } from "../shared/labels";
 
 const text = { label: "وجهة النظر", answered: "أجبت عنها" };
@@ -29,24 +27,16 @@ export function ViewpointTabs({ value, grouping, onChange }: Props) {
       {VIEWPOINTS.map((viewpoint) => {
         const isAnswered = (grouping[viewpoint] ?? []).length > 0;
         return (
-          <Selectable
+          <Segment
             key={viewpoint}
-            role="radio"
+            size="small"
+            icon={isAnswered ? "check" : ICONS[viewpoint]}
             label={VIEWPOINT_LABELS[viewpoint]}
             hint={isAnswered ? text.answered : undefined}
             checked={viewpoint === value}
             onPress={() => onChange(viewpoint)}
             style={styles.tab}
-          >
-            {(color) => (
-              <>
-                <Icon name={isAnswered ? "check" : ICONS[viewpoint]} color={color} />
-                <AppText variant="captionStrong" color={color}>
-                  {VIEWPOINT_LABELS[viewpoint]}
-                </AppText>
-              </>
-            )}
-          </Selectable>
+          />
         );
       })}
     </Row>
@@ -55,10 +45,8 @@ export function ViewpointTabs({ value, grouping, onChange }: Props) {
 
 const styles = StyleSheet.create({
   tab: {
-    flexDirection: "column",
-    flexGrow: 1,
     minWidth: "23%",
-    paddingHorizontal: 2,
+
     paddingTop: 10,
     paddingBottom: 6,
   },

@@ -2,7 +2,9 @@ import type { OccupationFilters } from "../../domain/filters";
 import { Button } from "../../ui/Button";
 import { ChoiceGroup } from "../../ui/ChoiceGroup";
 import { Row } from "../../ui/Flex";
+import { memoizeRow } from "../../ui/memoize-row";
 import { Sheet } from "../../ui/Sheet";
+import type { FilterGroup } from "./filter-groups";
 import { FILTER_GROUPS } from "./filter-groups";
 
 const text = {
@@ -18,6 +20,24 @@ interface Props {
   onClose: () => void;
 }
 
+interface ChoicesProps {
+  group: FilterGroup;
+  value: string | undefined;
+  onChange: (id: string | undefined) => void;
+}
+
+const FilterChoices = memoizeRow(function FilterChoices({ group, value, onChange }: ChoicesProps) {
+  return (
+    <ChoiceGroup
+      layout="chips"
+      label={group.label}
+      options={group.options}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}, "onChange");
+
 export function FilterSheet({ filters, resultCount, onChange, onClose }: Props) {
   return (
     <Sheet
@@ -30,14 +50,12 @@ export function FilterSheet({ filters, resultCount, onChange, onClose }: Props) 
         </Row>
       }
     >
-      {FILTER_GROUPS.map(({ key, label, options }) => (
-        <ChoiceGroup
-          key={key}
-          layout="chips"
-          label={label}
-          options={options}
-          value={filters[key]}
-          onChange={(id) => onChange({ ...filters, [key]: id })}
+      {FILTER_GROUPS.map((group) => (
+        <FilterChoices
+          key={group.key}
+          group={group}
+          value={filters[group.key]}
+          onChange={(id) => onChange({ ...filters, [group.key]: id })}
         />
       ))}
     </Sheet>

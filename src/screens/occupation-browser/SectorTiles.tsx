@@ -4,6 +4,7 @@ import { occupations } from "../../content/occupations";
 import { sectors } from "../../content/taxonomy";
 import { AppText, Heading } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
+import { DeferredList } from "../../ui/Deferred";
 import { Column, Row } from "../../ui/Flex";
 import { IconTile } from "../../ui/Icon";
 import { contentColumn, getHue, radii, spacing, useColors } from "../../ui/theme";
@@ -23,21 +24,23 @@ export function SectorTiles() {
     >
       <Heading>{text.title}</Heading>
       <Row gap={8} align="stretch" wrap>
-        {sectors.map(({ id, label, icon }, index) => (
-          <Touchable
-            key={id}
-            style={[styles.tile, { backgroundColor: surface }]}
-            onPress={() => router.push(`/occupations?sector=${id}`)}
-          >
-            <IconTile name={icon} tint={getHue(index)} size={44} />
-            <Column gap={0}>
-              <AppText variant="label">{label}</AppText>
-              <AppText variant="caption" secondary>
-                {formatOccupationCount(occupations.filter(({ sector }) => sector === id).length)}
-              </AppText>
-            </Column>
-          </Touchable>
-        ))}
+        <DeferredList immediateCount={8}>
+          {sectors.map(({ id, label, icon }, index) => (
+            <Touchable
+              key={id}
+              style={[styles.tile, { backgroundColor: surface }]}
+              onPress={() => router.push(`/occupations?sector=${id}`)}
+            >
+              <IconTile name={icon} tint={getHue(index)} size={44} />
+              <Column gap={0}>
+                <AppText variant="label">{label}</AppText>
+                <AppText variant="caption" secondary>
+                  {formatOccupationCount(occupations.filter(({ sector }) => sector === id).length)}
+                </AppText>
+              </Column>
+            </Touchable>
+          ))}
+        </DeferredList>
       </Row>
       <Button
         variant="tonal"

@@ -6,7 +6,7 @@ import { TRAINING_LENGTHS } from "../shared/TrainingLengthChoice";
 
 const ANY = { id: undefined, label: "الكل" };
 
-interface FilterGroup {
+export interface FilterGroup {
   key: keyof OccupationFilters;
   label: string;
   options: { id: string | undefined; label: string }[];

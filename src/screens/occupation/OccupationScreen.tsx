@@ -9,6 +9,7 @@ import { useRecords } from "../../state/hooks";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
+import { Deferred } from "../../ui/Deferred";
 import { IconLine } from "../../ui/IconLine";
 import { LabeledValue } from "../../ui/LabeledValue";
 import { TagList } from "../../ui/Tag";
@@ -68,14 +69,16 @@ function OccupationDetail({ occupation }: { occupation: Occupation }) {
           </IconLine>
         ))}
       </Card>
-      <FitCard occupation={occupation} />
-      <RouteCard occupation={occupation} />
-      <RequirementsCard occupation={occupation} />
-      <Card title={text.alternatives}>
-        {occupation.alternativeIds.map((id) => (
-          <OccupationLink key={id} occupation={getOccupation(id)} />
-        ))}
-      </Card>
+      <Deferred>
+        <FitCard occupation={occupation} />
+        <RouteCard occupation={occupation} />
+        <RequirementsCard occupation={occupation} />
+        <Card title={text.alternatives}>
+          {occupation.alternativeIds.map((id) => (
+            <OccupationLink key={id} occupation={getOccupation(id)} />
+          ))}
+        </Card>
+      </Deferred>
     </Screen>
   );
 }

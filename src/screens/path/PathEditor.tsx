@@ -16,6 +16,7 @@ import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
+import { Deferred } from "../../ui/Deferred";
 import { FieldError } from "../../ui/FieldError";
 import { Row } from "../../ui/Flex";
 import { TextField } from "../../ui/TextField";
@@ -117,7 +118,7 @@ export function PathEditor({ scores, preselected }: Props) {
           submitCount={submitCount}
         />
       </Card>
-      {occupation && <FitCard occupation={occupation} />}
+      <Deferred>{occupation && <FitCard occupation={occupation} />}</Deferred>
       {isConfirming && existing && (
         <ConfirmSheet
           title={text.replaceTitle}

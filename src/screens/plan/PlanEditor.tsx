@@ -12,6 +12,7 @@ import { STEP_LIMIT_TOAST } from "../../state/actions/plans";
 import { useActions, useRecords } from "../../state/hooks";
 import { Button, IconButton } from "../../ui/Button";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
+import { DeferredList } from "../../ui/Deferred";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { getSubjectLabels } from "../shared/labels";
 import { OccupationHero } from "../shared/OccupationHero";
@@ -79,18 +80,20 @@ export function PlanEditor({ plan }: { plan: Plan }) {
           onTint
         />
       </OccupationHero>
-      {TERMS.map((term) => (
-        <TermCard
-          key={term}
-          term={term}
-          steps={getTermSteps(plan, term)}
-          suggestions={suggestions.filter((suggestion) => suggestion.term === term)}
-          onToggleStep={(step) => updateStep(plan.id, { ...step, done: !step.done })}
-          onEditStep={(step) => setEditing({ term, step })}
-          onAddSuggestion={(suggestion) => addStep(plan.id, suggestion)}
-          onWriteStep={() => writeStep(term)}
-        />
-      ))}
+      <DeferredList immediateCount={1}>
+        {TERMS.map((term) => (
+          <TermCard
+            key={term}
+            term={term}
+            steps={getTermSteps(plan, term)}
+            suggestions={suggestions.filter((suggestion) => suggestion.term === term)}
+            onToggleStep={(step) => updateStep(plan.id, { ...step, done: !step.done })}
+            onEditStep={(step) => setEditing({ term, step })}
+            onAddSuggestion={(suggestion) => addStep(plan.id, suggestion)}
+            onWriteStep={() => writeStep(term)}
+          />
+        ))}
+      </DeferredList>
       {editing && (
         <StepSheet
           plan={plan}

@@ -1,7 +1,8 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { Header } from "../../layout/Header";
 import { Screen } from "../../layout/Screen";
 import { Divider } from "../../ui/Card";
+import { Deferred } from "../../ui/Deferred";
 import { SwitchRow } from "../../ui/SwitchRow";
 import { ExportButtons } from "./ExportButtons";
 import {
@@ -23,8 +24,6 @@ const text = {
 export function PortfolioScreen() {
   // Not stored: each visit starts with the reflections left out.
   const [includeReflections, setIncludeReflections] = useState(false);
-  // These sections start below the first screenful, so they render after it.
-  const showsLowerSections = useDeferredValue(true, false);
   return (
     <Screen
       header={<Header title={text.title} />}
@@ -40,15 +39,13 @@ export function PortfolioScreen() {
         />
       </ProfileCard>
       <PathSection />
-      <ResultSection />
-      {showsLowerSections && (
-        <>
-          <GoalsSection />
-          <PlansSection />
-          <FavouritesSection />
-          <StagesSection />
-        </>
-      )}
+      <Deferred>
+        <ResultSection />
+        <GoalsSection />
+        <PlansSection />
+        <FavouritesSection />
+        <StagesSection />
+      </Deferred>
     </Screen>
   );
 }

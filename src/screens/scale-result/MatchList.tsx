@@ -20,8 +20,9 @@ const MATCH_COUNT = 10;
 
 export function MatchList({ scores }: { scores: Scores }) {
   const [maxLevel, setMaxLevel] = useState<Level>();
-  // The rows start below the first screenful, so they render after it.
-  const matches = useDeferredValue(findOccupations(occupations, { scores, maxLevel }), []);
+  // The chips repaint at once, and the rows follow.
+  const listedMaxLevel = useDeferredValue(maxLevel);
+  const matches = findOccupations(occupations, { scores, maxLevel: listedMaxLevel });
   return (
     <Column style={{ paddingTop: 8 }}>
       <Heading>{getProfileShape(scores) === "clear" ? text.title : text.unclearTitle}</Heading>

@@ -9,6 +9,7 @@ import { Screen } from "../../layout/Screen";
 import { useRecords } from "../../state/hooks";
 import { AppText, Heading } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
+import { DeferredList } from "../../ui/Deferred";
 import { Column, Row } from "../../ui/Flex";
 import { IconTile } from "../../ui/Icon";
 import { Notice } from "../../ui/Notice";
@@ -38,16 +39,18 @@ export function ScaleHistoryScreen() {
         icon="rotate-ccw-clock"
         message={attempts.length === 1 ? text.single : text.several}
       />
-      {attempts
-        .map((attempt, index) => (
-          <AttemptCard
-            key={attempt.id}
-            attempt={attempt}
-            previous={attempts[index - 1]}
-            position={index + 1}
-          />
-        ))
-        .reverse()}
+      <DeferredList immediateCount={1}>
+        {attempts
+          .map((attempt, index) => (
+            <AttemptCard
+              key={attempt.id}
+              attempt={attempt}
+              previous={attempts[index - 1]}
+              position={index + 1}
+            />
+          ))
+          .reverse()}
+      </DeferredList>
     </Screen>
   );
 }

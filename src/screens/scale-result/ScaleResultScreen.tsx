@@ -9,6 +9,7 @@ import { findResult } from "../../state/selectors";
 import { AppText } from "../../ui/AppText";
 import { Button, IconButton } from "../../ui/Button";
 import { Card } from "../../ui/Card";
+import { Deferred } from "../../ui/Deferred";
 import { ScaleRequiredScreen } from "../shared/ScaleRequiredScreen";
 import { ScoreBars } from "../shared/ScoreBars";
 import { MatchList } from "./MatchList";
@@ -60,23 +61,25 @@ export function ScaleResultScreen() {
         <ScoreBars scores={scores} />
         <ResultNotes scores={scores} />
       </Card>
-      {getTopTypes(scores)
-        .filter((type) => scores[type] > 0)
-        .map((type) => (
-          <TypeCard key={type} type={type} score={scores[type]} showExperiment={isClear} />
-        ))}
-      <MatchList scores={scores} />
-      <Card>
-        <AppText variant="caption" secondary>
-          {text.disclaimer}
-        </AppText>
-        <Button
-          variant="tonal"
-          icon="rotate-ccw"
-          title={hasOpenAttempt ? text.resume : text.retake}
-          onPress={retake}
-        />
-      </Card>
+      <Deferred>
+        {getTopTypes(scores)
+          .filter((type) => scores[type] > 0)
+          .map((type) => (
+            <TypeCard key={type} type={type} score={scores[type]} showExperiment={isClear} />
+          ))}
+        <MatchList scores={scores} />
+        <Card>
+          <AppText variant="caption" secondary>
+            {text.disclaimer}
+          </AppText>
+          <Button
+            variant="tonal"
+            icon="rotate-ccw"
+            title={hasOpenAttempt ? text.resume : text.retake}
+            onPress={retake}
+          />
+        </Card>
+      </Deferred>
     </Screen>
   );
 }

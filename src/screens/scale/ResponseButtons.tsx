@@ -1,9 +1,7 @@
 import { StyleSheet } from "react-native";
-import { AppText } from "../../ui/AppText";
 import { Row } from "../../ui/Flex";
-import { Icon } from "../../ui/Icon";
-import { Selectable } from "../../ui/Selectable";
-import { radii, useColors } from "../../ui/theme";
+import { Segment } from "../../ui/Selectable";
+import { radii } from "../../ui/theme";
 
 const text = { label: "إجابتي" };
 
@@ -18,27 +16,18 @@ interface Props {
 }
 
 export function ResponseButtons({ value, onRespond }: Props) {
-  const { primary } = useColors();
   return (
     <Row align="stretch" role="radiogroup" aria-label={text.label}>
       {RESPONSES.map(({ liked, label, icon }) => (
-        <Selectable
+        <Segment
           key={label}
-          role="radio"
+          size="large"
+          icon={icon}
           label={label}
           checked={value === liked}
           onPress={() => onRespond(liked)}
           style={styles.button}
-        >
-          {(color) => (
-            <>
-              <Icon name={icon} size={30} color={primary} />
-              <AppText variant="heading" color={color}>
-                {label}
-              </AppText>
-            </>
-          )}
-        </Selectable>
+        />
       ))}
     </Row>
   );
@@ -47,7 +36,7 @@ export function ResponseButtons({ value, onRespond }: Props) {
 const styles = StyleSheet.create({
   button: {
     flex: 1,
-    flexDirection: "column",
+
     gap: 2,
     paddingTop: 16,
     paddingBottom: 10,

@@ -44,7 +44,6 @@ export function ProfileFields({
         lengthLimit={LIMITS.nameLength}
         submitCount={submitCount}
         autoCorrect={false}
-        enterKeyHint="done"
       />
     </Card>
   );

@@ -78,7 +78,8 @@ function IntroActions({ stage }: { stage: Stage }) {
   const unfinishedActivity = useRecords((records) => findUnfinishedActivity(stage, records));
   const finishStage = useFinishStage(stage);
 
-  function openActivity(activity = stage.activities[0]): void {
+  function openActivity(): void {
+    const activity = unfinishedActivity ?? stage.activities[0];
     if (activity) router.replace(`/activities/${activity.id}`);
   }
 
@@ -86,18 +87,14 @@ function IntroActions({ stage }: { stage: Stage }) {
     return (
       <>
         <Button title={text.summary} onPress={finishStage} />
-        <Button
-          variant="text"
-          title={text.review}
-          onPress={() => openActivity(unfinishedActivity)}
-        />
+        <Button variant="text" title={text.review} onPress={openActivity} />
       </>
     );
   }
   return (
     <Button
       title={isBegun ? text.resume : text.begin}
-      onPress={unfinishedActivity ? () => openActivity(unfinishedActivity) : finishStage}
+      onPress={unfinishedActivity ? openActivity : finishStage}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Header } from "../../layout/Header";
 import { Screen } from "../../layout/Screen";
 import { useRecords } from "../../state/hooks";
 import { IconButton } from "../../ui/Button";
+import { DeferredList } from "../../ui/Deferred";
 import { LinkRow } from "../../ui/LinkRow";
 import { Logo } from "../../ui/Logo";
 import { APP_NAME } from "../shared/labels";
@@ -42,9 +43,11 @@ export function StageMapScreen() {
     >
       <ProgressCard currentStage={currentStage} />
       <View>
-        {stages.map((stage) => (
-          <StageRow key={stage.number} stage={stage} isCurrent={stage === currentStage} />
-        ))}
+        <DeferredList immediateCount={6}>
+          {stages.map((stage) => (
+            <StageRow key={stage.number} stage={stage} isCurrent={stage === currentStage} />
+          ))}
+        </DeferredList>
       </View>
       <LinkRow
         icon="briefcase"

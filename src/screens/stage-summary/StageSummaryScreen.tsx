@@ -8,6 +8,7 @@ import { goToStageMap } from "../../layout/navigation";
 import { Screen } from "../../layout/Screen";
 import { useActions, useAppState, useRecords } from "../../state/hooks";
 import { Button } from "../../ui/Button";
+import { Deferred } from "../../ui/Deferred";
 import { StageRoute } from "../shared/StageRoute";
 import { AnswerRecap } from "./AnswerRecap";
 import { CompletionBanner } from "./CompletionBanner";
@@ -50,7 +51,9 @@ function StageSummary({ stage }: { stage: Stage }) {
     <Screen header={<Header title={text.title} />} footer={renderAction()}>
       {isCompleted && <CompletionBanner stage={stage} isNew={isNewlyCompleted} />}
       <StageFinding stageNumber={stage.number} />
-      <AnswerRecap stage={stage} />
+      <Deferred>
+        <AnswerRecap stage={stage} />
+      </Deferred>
     </Screen>
   );
 }
