@@ -30,20 +30,20 @@ describe("records", () => {
   });
 
   test("types are the two highest scores, and the third if it is at least 3.5", () => {
-    const offenders = occupations.filter(
+    const violations = occupations.filter(
       ({ types, interestScores }) => types.join("") !== deriveTypes(interestScores).join(""),
     );
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 
   test("occupations with the same onetSocCode have the same interestScores", () => {
     const scoresByCode = new Map(
       occupations.map(({ onetSocCode, interestScores }) => [onetSocCode, interestScores]),
     );
-    const offenders = occupations.filter(({ onetSocCode, interestScores }) =>
+    const violations = occupations.filter(({ onetSocCode, interestScores }) =>
       TYPE_CODES.some((type) => interestScores[type] !== scoresByCode.get(onetSocCode)?.[type]),
     );
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 });
 
@@ -57,35 +57,35 @@ describe("references", () => {
     ["alternativeIds", occupations],
   ] as const)("%s has no dangling id", (field, records) => {
     const knownIds = new Set(getIds(records));
-    const offenders = occupations.flatMap((occupation) =>
+    const violations = occupations.flatMap((occupation) =>
       [occupation[field]]
         .flat()
         .filter((id) => !knownIds.has(id))
         .map((id) => `${occupation.id}: ${id}`),
     );
-    expect(offenders).toEqual([]);
+    expect(violations).toEqual([]);
   });
 
   test.each(["skills", "schoolSubjects", "alternativeIds"] as const)(
     "%s has no repeated id",
     (field) => {
-      const offenders = occupations.filter(
+      const violations = occupations.filter(
         (occupation) => findDuplicates(occupation[field]).length > 0,
       );
-      expect(getIds(offenders)).toEqual([]);
+      expect(getIds(violations)).toEqual([]);
     },
   );
 
   test("no occupation is its own alternative", () => {
-    const offenders = occupations.filter(({ id, alternativeIds }) => alternativeIds.includes(id));
-    expect(getIds(offenders)).toEqual([]);
+    const violations = occupations.filter(({ id, alternativeIds }) => alternativeIds.includes(id));
+    expect(getIds(violations)).toEqual([]);
   });
 
   test("an occupation has the level of its route", () => {
-    const offenders = occupations.filter(
+    const violations = occupations.filter(
       (occupation) => getEducationRoute(occupation).level !== occupation.level,
     );
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 });
 
@@ -105,17 +105,17 @@ describe("coverage", () => {
   });
 
   test("each sector has at least 15 occupations", () => {
-    const offenders = taxonomy.sectors.filter(
+    const violations = taxonomy.sectors.filter(
       ({ id }) => countOccupations(({ sector }) => sector === id) < 15,
     );
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 
   test("each environment has an occupation", () => {
-    const offenders = taxonomy.environments.filter(
+    const violations = taxonomy.environments.filter(
       ({ id }) => !occupations.some(({ environment }) => environment === id),
     );
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 });
 
@@ -131,9 +131,9 @@ describe("taxonomy", () => {
   });
 
   test("every skill belongs to a skill class", () => {
-    const offenders = taxonomy.skills.filter(
+    const violations = taxonomy.skills.filter(
       ({ classId }) => !getIds(taxonomy.skillClasses).includes(classId),
     );
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 });

@@ -52,22 +52,22 @@ describe("routes", () => {
   });
 
   test("routes with the same duration have the same totalYears", () => {
-    const offenders = educationRoutes.filter((route) =>
+    const violations = educationRoutes.filter((route) =>
       educationRoutes.some(
         (other) => other.duration === route.duration && other.totalYears !== route.totalYears,
       ),
     );
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 
   test("no occupation's route has a leftover placeholder", () => {
-    const offenders = occupations.filter((occupation) => {
+    const violations = occupations.filter((occupation) => {
       const { name, track, training, entry, duration } = getEducationRoute(occupation);
       return [name, track, training, entry, duration].some((text) =>
         PLACEHOLDER_DELIMITER.test(text),
       );
     });
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 });
 

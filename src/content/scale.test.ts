@@ -25,10 +25,10 @@ describe("scale items", () => {
   });
 
   test("each type has ten items", () => {
-    const offenders = TYPE_CODES.filter(
+    const violations = TYPE_CODES.filter(
       (code) => scaleItems.filter(({ type }) => type === code).length !== 10,
     );
-    expect(offenders).toEqual([]);
+    expect(violations).toEqual([]);
   });
 
   test("each block of six items contains every type", () => {
@@ -39,8 +39,8 @@ describe("scale items", () => {
   });
 
   test("adjacent items have different types", () => {
-    const offenders = scaleItems.filter(({ type }, index) => type === scaleItems[index - 1]?.type);
-    expect(getIds(offenders)).toEqual([]);
+    const violations = scaleItems.filter(({ type }, index) => type === scaleItems[index - 1]?.type);
+    expect(getIds(violations)).toEqual([]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { findDuplicates, findSchemaIssues, getIds } from "../../test/content-checks";
 import { StageFileSchema } from "../domain/content-schemas";
 import type { Activity, ActivityOf, Option } from "../domain/content-schemas";
+import { isQuestion } from "../domain/progress";
 import { ACTIVITY_IDS, SCALE_STAGE_NUMBER } from "./activity-ids";
 import { occupationIds } from "./occupations";
 import { activities, getActivity, getActivityOfType, stageFiles, stages } from "./stages";
@@ -42,31 +43,31 @@ describe("structure", () => {
   });
 
   test("every stage except the scale stage has 7 to 10 activities", () => {
-    const offenders = stagesWithoutScale.filter(
+    const violations = stagesWithoutScale.filter(
       (stage) => stage.activities.length < 7 || stage.activities.length > 10,
     );
-    expect(offenders.map(({ number }) => number)).toEqual([]);
+    expect(violations.map(({ number }) => number)).toEqual([]);
   });
 
   test("every stage except the scale stage has at least three activity types", () => {
-    const offenders = stagesWithoutScale.filter(
+    const violations = stagesWithoutScale.filter(
       (stage) => new Set(stage.activities.map(({ type }) => type)).size < 3,
     );
-    expect(offenders.map(({ number }) => number)).toEqual([]);
+    expect(violations.map(({ number }) => number)).toEqual([]);
   });
 
   test("every stage has a required activity", () => {
-    const offenders = stages.filter((stage) => !stage.activities.some(({ required }) => required));
-    expect(offenders.map(({ number }) => number)).toEqual([]);
+    const violations = stages.filter((stage) => !stage.activities.some(({ required }) => required));
+    expect(violations.map(({ number }) => number)).toEqual([]);
   });
 
   test("no stage requires more than two free-text answers", () => {
-    const offenders = stages.filter(
+    const violations = stages.filter(
       (stage) =>
         stage.activities.filter(({ type, required }) => type === "shortText" && required).length >
         2,
     );
-    expect(offenders.map(({ number }) => number)).toEqual([]);
+    expect(violations.map(({ number }) => number)).toEqual([]);
   });
 
   test("stage 1 opens with a question", () => {
@@ -90,13 +91,13 @@ describe("structure", () => {
   });
 
   test("no reading card exceeds 70 words", () => {
-    const offenders = selectActivities("reading").filter(({ body, points = [], example = "" }) => {
+    const violations = selectActivities("reading").filter(({ body, points = [], example = "" }) => {
       const cardText = [body, ...points.flatMap(({ title, text }) => [title, text]), example].join(
         " ",
       );
       return cardText.trim().split(" ").length > 70;
     });
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 });
 
@@ -121,45 +122,43 @@ describe("ids", () => {
   });
 
   test("recallIds refer to earlier questions", () => {
-    const offenders = activities.filter(({ recallIds = [] }, index) => {
-      const earlierQuestions = activities
-        .slice(0, index)
-        .filter(({ type }) => type !== "reading" && type !== "task");
+    const violations = activities.filter(({ recallIds = [] }, index) => {
+      const earlierQuestions = activities.slice(0, index).filter(isQuestion);
       return recallIds.some((id) => !getIds(earlierQuestions).includes(id));
     });
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 
   test("correctOptionId is one of the activity's options", () => {
-    const offenders = selectActivities("singleChoice").filter(
+    const violations = selectActivities("singleChoice").filter(
       ({ correctOptionId, options }) =>
         correctOptionId && !getIds(options).includes(correctOptionId),
     );
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 
   test("groupId is one of the activity's groups", () => {
-    const offenders = findOptionPaths(
+    const violations = findOptionPaths(
       activities,
       ({ groupId }, activity) =>
         groupId !== undefined && !getIds(getGroups(activity)).includes(groupId),
     );
-    expect(offenders).toEqual([]);
+    expect(violations).toEqual([]);
   });
 
   test("an activity sets groupId on all of its options or on none", () => {
-    const offenders = findOptionPaths(
+    const violations = findOptionPaths(
       activities,
       (option, activity) => !option.groupId && getOptions(activity).some(({ groupId }) => groupId),
     );
-    expect(offenders).toEqual([]);
+    expect(violations).toEqual([]);
   });
 
   test("occupationId is in the catalog", () => {
-    const offenders = selectActivities("singleChoice").filter(
+    const violations = selectActivities("singleChoice").filter(
       ({ occupationId }) => occupationId && !occupationIds.has(occupationId),
     );
-    expect(getIds(offenders)).toEqual([]);
+    expect(getIds(violations)).toEqual([]);
   });
 });
 
@@ -198,10 +197,10 @@ describe("feedback", () => {
   });
 
   test("every sort option with a correct group has feedback", () => {
-    const offenders = findOptionPaths(
+    const violations = findOptionPaths(
       selectActivities("sort"),
       ({ groupId, feedback }) => groupId !== undefined && !feedback,
     );
-    expect(offenders).toEqual([]);
+    expect(violations).toEqual([]);
   });
 });

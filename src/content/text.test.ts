@@ -53,10 +53,10 @@ function findDuplicateTexts(texts: readonly string[]): string[] {
 
 describe("typography", () => {
   test("the first strong character of every text is Arabic", () => {
-    const offenders = visibleTexts.filter(
+    const violations = visibleTexts.filter(
       (text) => !/^\P{Letter}*(?=\p{Letter})\p{Script=Arabic}/u.test(text),
     );
-    expect(offenders).toEqual([]);
+    expect(violations).toEqual([]);
   });
 
   test("no text has a slashed gender suffix", () => {
@@ -76,17 +76,17 @@ describe("typography", () => {
   });
 
   test("stage sentences end with a period or a question mark", () => {
-    const offenders = stageEntries.filter(
+    const violations = stageEntries.filter(
       ({ field, text }) => SENTENCE_FIELDS.has(field) && !/[.؟]»?$/.test(text),
     );
-    expect(offenders).toEqual([]);
+    expect(violations).toEqual([]);
   });
 
   test("stage titles, prompts and labels have no final period", () => {
-    const offenders = stageEntries.filter(
+    const violations = stageEntries.filter(
       ({ field, text }) => !SENTENCE_FIELDS.has(field) && text.endsWith("."),
     );
-    expect(offenders).toEqual([]);
+    expect(violations).toEqual([]);
   });
 });
 
@@ -109,10 +109,10 @@ describe("duplicates", () => {
   });
 
   test("option labels are unique within an activity", () => {
-    const offenders = activities.flatMap((activity) =>
+    const violations = activities.flatMap((activity) =>
       "options" in activity ? findDuplicateTexts(activity.options.map(({ label }) => label)) : [],
     );
-    expect(offenders).toEqual([]);
+    expect(violations).toEqual([]);
   });
 
   test("each scale item has its own text", () => {

@@ -3,28 +3,33 @@ import { getIds } from "../../test/content-checks";
 import { findShorterAlternative, selectFallbackAnchors } from "./alternatives";
 
 describe("findShorterAlternative", () => {
-  const createTrained = (level, years) => createOccupation(`${level} ${years}`, { level, years });
+  const createTrainedOccupation = (level, years) =>
+    createOccupation(`${level} ${years}`, { level, years });
   const findShorterId = (...alternatives) =>
-    findShorterAlternative(createTrained("technical", 6), alternatives, ({ years }) => years)?.id;
+    findShorterAlternative(
+      createTrainedOccupation("technical", 6),
+      alternatives,
+      ({ years }) => years,
+    )?.id;
 
   test("accepts a saving of exactly one year", () => {
-    expect(findShorterId(createTrained("technical", 5))).toBe("technical 5");
+    expect(findShorterId(createTrainedOccupation("technical", 5))).toBe("technical 5");
   });
 
   test("ignores a saving of less than one year", () => {
-    expect(findShorterId(createTrained("skilled", 5.5))).toBeUndefined();
+    expect(findShorterId(createTrainedOccupation("skilled", 5.5))).toBeUndefined();
   });
 
   test("prefers a lower level to a shorter route of the same level", () => {
-    expect(findShorterId(createTrained("technical", 2), createTrained("skilled", 3))).toBe(
-      "skilled 3",
-    );
+    expect(
+      findShorterId(createTrainedOccupation("technical", 2), createTrainedOccupation("skilled", 3)),
+    ).toBe("skilled 3");
   });
 
   test("otherwise keeps the order of the alternatives", () => {
-    expect(findShorterId(createTrained("skilled", 3), createTrained("unskilled", 0))).toBe(
-      "skilled 3",
-    );
+    expect(
+      findShorterId(createTrainedOccupation("skilled", 3), createTrainedOccupation("unskilled", 0)),
+    ).toBe("skilled 3");
   });
 });
 

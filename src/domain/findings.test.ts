@@ -10,7 +10,8 @@ import {
   splitEnjoyedAbilities,
 } from "./findings";
 
-const createRated = (ratings) => Object.entries(ratings).map(([id, rating]) => ({ id, rating }));
+const createRatedOptions = (ratings) =>
+  Object.entries(ratings).map(([id, rating]) => ({ id, rating }));
 
 describe("compareTraits", () => {
   const traits = createOptions("unchosen", "self", "others", "pair", "all");
@@ -44,7 +45,7 @@ describe("compareTraits", () => {
 });
 
 describe("ratings", () => {
-  const skills = createRated({ a: 4, b: 1, c: 5, d: 3, e: 2 });
+  const skills = createRatedOptions({ a: 4, b: 1, c: 5, d: 3, e: 2 });
 
   test("each group with rated options gets their mean", () => {
     const options = [5, 2].map((rating) => ({ groupId: "x", rating }));
@@ -57,7 +58,7 @@ describe("ratings", () => {
     [{ a: 5, b: 5 }, []],
     [{}, []],
   ])("the options that stand out in %j are %j", (ratings, expected) => {
-    expect(getIds(findTopRated(createRated(ratings)))).toEqual(expected);
+    expect(getIds(findTopRated(createRatedOptions(ratings)))).toEqual(expected);
   });
 
   test("strengths are rated 4 or 5, highest first", () => {

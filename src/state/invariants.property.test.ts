@@ -91,7 +91,7 @@ const commandArbitrary = fc.record({
     { freq: 2 },
   ),
   adOutcome: fc.constantFrom("shown", "shown", "skipped"),
-  isResetWriteFailing: fc.boolean(),
+  isCounterWriteFailing: fc.boolean(),
   isRestarted: fc.boolean(),
 });
 const sequenceArbitrary = fc.array(commandArbitrary, {
@@ -125,10 +125,10 @@ async function runSequence(commands) {
       isAdShown = command.adOutcome === "shown";
       return Promise.resolve(command.adOutcome);
     };
-    failingKey = command.isResetWriteFailing ? "profile" : null;
+    failingKey = command.isCounterWriteFailing ? "profile" : null;
     await app.actions.prepareInterstitial();
     await app.actions.leaveSummary();
-    if (isAdShown) isCounterStale = command.isResetWriteFailing;
+    if (isAdShown) isCounterStale = command.isCounterWriteFailing;
 
     const restartedApp = startApp(services);
     const reloaded = restartedApp.getState();

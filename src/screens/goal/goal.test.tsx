@@ -41,11 +41,16 @@ describe("the editor", () => {
     expect(listGoalTexts(services)).toEqual([]);
   });
 
-  test("updates the checklist and the statement while the student types", async () => {
+  test("updates the checklist while the student types", async () => {
     await typeNewGoal();
     await typeText("قابل للقياس", "أخيط قميصًا");
 
     expect(screen.getByLabelText("قابل للقياس: متحقق")).toBeOnTheScreen();
+  });
+
+  test("updates the statement while the student types", async () => {
+    await typeNewGoal();
+    await typeText("قابل للقياس", "أخيط قميصًا");
     expect(screen.getByText(/^هدفي: .*الخياطة.*ومقياس نجاحي: .*أخيط قميصًا/)).toBeOnTheScreen();
   });
 
@@ -86,11 +91,16 @@ describe("a draft", () => {
     expect(screen.getByLabelText("هدفي")).toHaveDisplayValue(GOAL_TEXT);
   });
 
-  test("is not a goal and does not start the stage", async () => {
+  test("is not a goal", async () => {
     const { services } = await typeNewGoal();
     await pressButton("رجوع");
 
     expect(listGoalTexts(services)).toEqual([]);
+  });
+
+  test("does not start the stage", async () => {
+    await typeNewGoal();
+    await pressButton("رجوع");
     expect(getStageLabel(8)).toMatch(/متاحة/);
   });
 

@@ -144,10 +144,15 @@ describe("choosing again", () => {
 });
 
 describe("the match", () => {
-  test("is explained when weak, and does not block saving", async () => {
+  test("is explained when weak", () => {
     const services = createTestServices("stage-10", { scores: [0, 9, 8, 7, 1, 0] });
     renderApp(services, "/path?occupationId=solar-installer");
     expect(screen.getByText(/^أنماطها ليست من أعلى أنماطي/)).toBeOnTheScreen();
+  });
+
+  test("does not block saving when weak", async () => {
+    const services = createTestServices("stage-10", { scores: [0, 9, 8, 7, 1, 0] });
+    renderApp(services, "/path?occupationId=solar-installer");
     await typeText(REASON_LABEL, REASON);
     await pressButton("أحفظ مساري");
 

@@ -59,12 +59,17 @@ describe.each([
     expect(services[serviceName]).toHaveBeenCalledWith(expect.stringContaining(REFLECTION));
   });
 
-  test("stores nothing and reports no success", async () => {
+  test("stores nothing", async () => {
     const { services } = openPortfolio();
     const storedValues = new Map(services.storage.values);
     await pressButton(buttonName);
 
     expect(services.storage.values).toEqual(storedValues);
+  });
+
+  test("reports no success", async () => {
+    openPortfolio();
+    await pressButton(buttonName);
     expect(screen.queryByRole("alert")).toBeNull();
   });
 

@@ -83,13 +83,18 @@ describe("the questionnaire", () => {
 });
 
 describe("a retake", () => {
-  test("starts at the first item with no response, and keeps the finished attempt", async () => {
-    const { services } = await openResult();
-    const [finishedAttempt] = readRecords(services).scaleAttempts;
+  test("starts at the first item with no response", async () => {
+    await openResult();
     await pressButton("أعيد المقياس");
 
     expect(getHeading(scaleItems[0].text)).toBeOnTheScreen();
     expect(screen.queryByRole("radio", { checked: true })).toBeNull();
+  });
+
+  test("keeps the finished attempt", async () => {
+    const { services } = await openResult();
+    const [finishedAttempt] = readRecords(services).scaleAttempts;
+    await pressButton("أعيد المقياس");
     expect(readRecords(services).scaleAttempts[0]).toEqual(finishedAttempt);
   });
 
@@ -132,10 +137,14 @@ describe("a retake", () => {
 });
 
 describe("the result's wording", () => {
-  test("a clear profile leads with its finding and mentions no tie", async () => {
+  test("a clear profile leads with its finding", async () => {
     await openResult([9, 7, 6, 4, 2, 3]);
 
     expect(getHeading("أميل إلى العمل بيديّ وفهم الأشياء")).toBeOnTheScreen();
+  });
+
+  test("distinct scores mention no tie", async () => {
+    await openResult([9, 7, 6, 4, 2, 3]);
     expect(screen.queryByText(/تعادلت/)).toBeNull();
   });
 
@@ -177,10 +186,14 @@ describe("the result's matches", () => {
       (name) => occupations.find((occupation) => occupation.name === name).level,
     );
 
-  test("are the best ten, with no percentage", async () => {
+  test("are limited to ten", async () => {
     await openResult();
 
     expect(listOccupationNames()).toHaveLength(10);
+  });
+
+  test("show no percentage", async () => {
+    await openResult();
     expect(screen.queryByText(/[%٪]/)).toBeNull();
   });
 
