@@ -93,8 +93,12 @@ export function findCurrentStage(stages: readonly Stage[], records: Records): St
   return stages.find((stage) => getStageStatus(stage, records) !== "completed");
 }
 
+export function getCompletedStages(stages: readonly Stage[], records: Records): Stage[] {
+  return stages.filter((stage) => getStageStatus(stage, records) === "completed");
+}
+
 export function countCompletedStages(stages: readonly Stage[], records: Records): number {
-  return stages.filter((stage) => getStageStatus(stage, records) === "completed").length;
+  return getCompletedStages(stages, records).length;
 }
 
 export function canCompleteStage(stage: Stage, records: Records): boolean {

@@ -1,6 +1,7 @@
 import { AppText } from "./AppText";
+import { Chip } from "./Chip";
 import { Column, Row } from "./Flex";
-import { Chip, Segment } from "./Selectable";
+import { Segment } from "./Segment";
 
 interface Props<Id> {
   label: string;

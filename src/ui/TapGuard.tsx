@@ -18,7 +18,7 @@ interface Props {
 export function TapGuard({ contentKey, style, children }: Props) {
   const [restartCount, setRestartCount] = useState(0);
   const [settledKey, setSettledKey] = useState<string>();
-  const restart = useCallback(() => setRestartCount((count) => count + 1), []);
+  const restartGuard = useCallback(() => setRestartCount((count) => count + 1), []);
   const guardKey = `${contentKey}:${restartCount}`;
   useEffect(() => {
     const timer = setTimeout(() => setSettledKey(guardKey), DOUBLE_TAP_INTERVAL_MS);
@@ -26,15 +26,15 @@ export function TapGuard({ contentKey, style, children }: Props) {
   }, [guardKey]);
   return (
     <View style={[style, settledKey !== guardKey && styles.guarded]}>
-      <RestartContext value={restart}>{children}</RestartContext>
+      <RestartContext value={restartGuard}>{children}</RestartContext>
     </View>
   );
 }
 
 /** For an overlay: restarts the enclosing guard when the overlay unmounts and uncovers it. */
 export function useTapGuardOnClose(): void {
-  const restart = use(RestartContext);
-  useEffect(() => restart, [restart]);
+  const restartGuard = use(RestartContext);
+  useEffect(() => restartGuard, [restartGuard]);
 }
 
 const styles = StyleSheet.create({ guarded: { pointerEvents: "box-only" } });

@@ -9,7 +9,7 @@ import { Card } from "../../ui/Card";
 import { Column } from "../../ui/Flex";
 import { TileLine } from "../../ui/IconLine";
 import { LabeledValue } from "../../ui/LabeledValue";
-import { OptionRow } from "../../ui/Selectable";
+import { OptionRow } from "../../ui/OptionRow";
 import { TagList } from "../../ui/Tag";
 import { FACT_LABELS, getSkillLabels } from "../shared/labels";
 import { OccupationFacts } from "../shared/OccupationFacts";
@@ -19,8 +19,8 @@ import type { InputProps } from "./input-props";
 
 const text = {
   unlimited: "يمكن اختيار أكثر من إجابة",
-  limited: (limit: number) => `أختار ${limit} إجابات على الأكثر`,
-  limitReached: (limit: number) => `اخترت ${limit} إجابات. ألغي واحدة لأختار غيرها.`,
+  limited: (limit: number): string => `أختار ${limit} إجابات على الأكثر`,
+  limitReached: (limit: number): string => `اخترت ${limit} إجابات. ألغي واحدة لأختار غيرها.`,
 };
 
 export function SingleChoiceInput({ question, value, onChange }: InputProps<"singleChoice">) {

@@ -6,11 +6,11 @@ import { useInitialRecords } from "../../state/hooks";
 import { getFallbackAnchors } from "../../state/selectors";
 import { AppText } from "../../ui/AppText";
 import { Column } from "../../ui/Flex";
-import { OptionRow } from "../../ui/Selectable";
+import { OptionRow } from "../../ui/OptionRow";
 import type { InputProps } from "./input-props";
 
 const text = {
-  alternatives: ({ name }: Occupation) => `بدائل عن ${name}`,
+  alternatives: ({ name }: Occupation): string => `بدائل عن ${name}`,
   noFavourites: "المفضلة فارغة، فهذه بدائل عن أقرب المهن إلى ميولي.",
   earlierChoice: "اختياري السابق",
 };

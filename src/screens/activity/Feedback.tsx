@@ -1,6 +1,6 @@
 import { Notice } from "../../ui/Notice";
 
-const text = { correct: "إجابة موفقة", bestAnswer: (label: string) => `الأنسب: ${label}` };
+const text = { correct: "إجابة موفقة", bestAnswer: (label: string): string => `الأنسب: ${label}` };
 
 interface Props {
   message: string | undefined;

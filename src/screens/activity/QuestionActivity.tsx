@@ -25,7 +25,7 @@ export function QuestionActivity({ question }: { question: TapQuestion }) {
     <FieldError message={MISSING_MESSAGES[question.type]} submitCount={form.submitCount} />
   );
   return (
-    <ActivityFrame activity={question} onSubmit={form.submit}>
+    <ActivityFrame activity={question} onSubmit={form.submitAnswer}>
       {question.type === "ratingList" ? (
         <RatingListInput
           question={question}

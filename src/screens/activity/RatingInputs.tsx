@@ -8,7 +8,7 @@ import { DeferredList } from "../../ui/Deferred";
 import { FieldLabel } from "../../ui/FieldLabel";
 import { Column, Row } from "../../ui/Flex";
 import { memoizeRow } from "../../ui/memoize-row";
-import { Segment } from "../../ui/Selectable";
+import { Segment } from "../../ui/Segment";
 import type { InputProps } from "./input-props";
 
 interface CardProps {

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { getActivity } from "../../content/stages";
 import { findAnswerValue } from "../../domain/answers";
 import { isQuestion } from "../../domain/progress";
+import { formatCommaList } from "../../i18n/format";
 import { useInitialRecords } from "../../state/hooks";
 import { AppText } from "../../ui/AppText";
 import { Column, Row } from "../../ui/Flex";
@@ -19,7 +20,7 @@ export function RecalledAnswers({ activityIds }: { activityIds: string[] }) {
     .filter(isQuestion)
     .flatMap((question) => {
       const answerLines = formatAnswer(question, findAnswerValue(answers, question.id));
-      return answerLines.length > 0 ? [`${question.label}: ${answerLines.join("، ")}`] : [];
+      return answerLines.length > 0 ? [`${question.label}: ${formatCommaList(answerLines)}`] : [];
     });
   if (lines.length === 0) return null;
   return (

@@ -7,7 +7,7 @@ import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Column, Row } from "../../ui/Flex";
-import { OptionRow } from "../../ui/Selectable";
+import { OptionRow } from "../../ui/OptionRow";
 import { Sheet } from "../../ui/Sheet";
 import { TapGuard } from "../../ui/TapGuard";
 import { useAnnouncement } from "../../ui/use-announcement";
@@ -15,7 +15,7 @@ import type { InputProps } from "./input-props";
 import { PlacedItem } from "./PlacedItem";
 
 const text = {
-  position: (fraction: string) => `العبارة ${fraction}`,
+  position: (fraction: string): string => `العبارة ${fraction}`,
   placed: "أضغط على عبارة لأغيّر مجموعتها",
 };
 

@@ -34,7 +34,7 @@ export function TaskActivity({ activity }: { activity: ActivityOf<"task"> }) {
   const [submitCount, setSubmitCount] = useState(0);
   const isMissing = activity.required && !isDone;
 
-  function submit(): boolean {
+  function validateTask(): boolean {
     if (isMissing) setSubmitCount(submitCount + 1);
     return !isMissing;
   }
@@ -42,7 +42,7 @@ export function TaskActivity({ activity }: { activity: ActivityOf<"task"> }) {
   return (
     <ActivityFrame
       activity={activity}
-      onSubmit={submit}
+      onSubmit={validateTask}
       primaryAction={
         !isDone && (
           <Button

@@ -42,14 +42,14 @@ export function TextActivity({ question }: { question: ActivityOf<"shortText"> }
     setIsSaved(saveText(nextValue));
   }
 
-  function submit(): boolean {
+  function submitText(): boolean {
     const isInvalid = isMissing || value.length > LIMITS.answerLength;
     if (isInvalid) setSubmitCount(submitCount + 1);
     return (isSaved || saveText(value)) && !isInvalid;
   }
 
   return (
-    <ActivityFrame activity={question} onSubmit={submit}>
+    <ActivityFrame activity={question} onSubmit={submitText}>
       <TextField
         label={text.label}
         name={question.prompt}

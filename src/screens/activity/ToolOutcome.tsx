@@ -5,7 +5,7 @@ import { useRecords } from "../../state/hooks";
 import { findResult, getFavouriteOccupations } from "../../state/selectors";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
-import { GoalsCard } from "../shared/GoalList";
+import { GoalsCard } from "../shared/GoalsCard";
 import { OccupationLink } from "../shared/OccupationRow";
 import { PlanLink } from "../shared/PlanLink";
 import { ResultOverview } from "../shared/ResultOverview";

@@ -6,7 +6,7 @@ import type { ActivityOf } from "../../domain/content-schemas";
 import { AppText } from "../../ui/AppText";
 import { FieldError } from "../../ui/FieldError";
 import { Row } from "../../ui/Flex";
-import { OptionRow } from "../../ui/Selectable";
+import { OptionRow } from "../../ui/OptionRow";
 import { useAnnouncement } from "../../ui/use-announcement";
 import { UNKNOWN_OPTION } from "../shared/labels";
 import { ActivityFrame } from "./ActivityFrame";
@@ -37,14 +37,14 @@ export function TraitsActivity({ question }: { question: ActivityOf<"selfVersusO
   useAnnouncement(PROMPTS[viewpoint]);
 
   /** Next steps through the unanswered viewpoints before it leaves the activity. */
-  function submit(): boolean {
+  function submitViewpoint(): boolean {
     const missingViewpoint = findMissingViewpoint(grouping);
     if (missingViewpoint && chosenIds.length > 0) {
       if (form.ensureSaved()) setViewpoint(missingViewpoint);
       return false;
     }
     setRefusedViewpoint(viewpoint);
-    return form.submit();
+    return form.submitAnswer();
   }
 
   return (
@@ -53,7 +53,7 @@ export function TraitsActivity({ question }: { question: ActivityOf<"selfVersusO
       key={viewpoint}
       activity={question}
       title={PROMPTS[viewpoint]}
-      onSubmit={submit}
+      onSubmit={submitViewpoint}
       onPrevious={previousViewpoint && (() => setViewpoint(previousViewpoint))}
     >
       <ViewpointTabs value={viewpoint} grouping={grouping} onChange={setViewpoint} />

@@ -3,7 +3,7 @@ import { VIEWPOINTS } from "../../domain/answers";
 import type { Grouping, Viewpoint } from "../../domain/answers";
 import type { IconName } from "../../icons/icons";
 import { Row } from "../../ui/Flex";
-import { Segment } from "../../ui/Selectable";
+import { Segment } from "../../ui/Segment";
 import { VIEWPOINT_LABELS } from "../shared/labels";
 
 const text = { label: "وجهة النظر", answered: "أجبت عنها" };

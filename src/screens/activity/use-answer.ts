@@ -10,7 +10,7 @@ export interface AnswerForm {
   /** Retries a failed write. Returns whether the value on screen is stored. */
   ensureSaved: () => boolean;
   /** Returns whether the student can move on, and marks the answer if it is missing. */
-  submit: () => boolean;
+  submitAnswer: () => boolean;
   /** The number of refused submissions. */
   submitCount: number;
   isMarkedMissing: boolean;
@@ -34,7 +34,7 @@ export function useAnswer(question: Question): AnswerForm {
 
   const ensureSaved = (): boolean => isSaved || value === undefined || changeValue(value);
 
-  function submit(): boolean {
+  function submitAnswer(): boolean {
     if (isMissing) setSubmitCount(submitCount + 1);
     return ensureSaved() && !isMissing;
   }
@@ -43,7 +43,7 @@ export function useAnswer(question: Question): AnswerForm {
     value,
     changeValue,
     ensureSaved,
-    submit,
+    submitAnswer,
     submitCount,
     isMarkedMissing: isMissing && submitCount > 0,
   };

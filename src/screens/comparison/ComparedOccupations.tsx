@@ -7,7 +7,7 @@ import { TileLine } from "../../ui/IconLine";
 import { TapGuard } from "../../ui/TapGuard";
 import { getOccupationTint } from "../shared/tints";
 
-const text = { remove: (name: string) => `إزالة من المقارنة: ${name}` };
+const text = { remove: (name: string): string => `إزالة من المقارنة: ${name}` };
 
 export function ComparedOccupations({ occupations }: { occupations: Occupation[] }) {
   const { toggleCompared } = useActions();

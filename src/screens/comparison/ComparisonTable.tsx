@@ -3,7 +3,7 @@ import { getEducationRoute } from "../../content/routes";
 import { getEnvironment, getLevel } from "../../content/taxonomy";
 import type { Occupation } from "../../domain/content-schemas";
 import { getFitLevel } from "../../domain/fit";
-import { formatFacts } from "../../i18n/format";
+import { formatCommaList, formatFacts } from "../../i18n/format";
 import { useRecords } from "../../state/hooks";
 import { findResult } from "../../state/selectors";
 import { AppText } from "../../ui/AppText";
@@ -21,7 +21,7 @@ import { TypeTags } from "../shared/TypeTags";
 const text = {
   fit: "قربها من ميولي",
   noResult: "بعد مقياس الميول أرى هنا أيها أقرب إليّ.",
-  common: (labels: string) => `المشترك بينها: ${labels}`,
+  common: (labels: string): string => `المشترك بينها: ${labels}`,
 };
 
 /** One card per attribute with a row per occupation, so that any width needs no side scrolling. */
@@ -126,7 +126,7 @@ function TagsCard({
   return (
     <AttributeCard
       title={title}
-      note={commonLabels.length > 0 ? text.common(commonLabels.join("، ")) : undefined}
+      note={commonLabels.length > 0 ? text.common(formatCommaList(commonLabels)) : undefined}
       occupations={occupations}
       renderValue={(occupation) => (
         <Row gap={6} wrap>

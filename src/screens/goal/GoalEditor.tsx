@@ -1,4 +1,5 @@
 import { useState } from "react";
+import type { ReactElement } from "react";
 import { getGoalDraftId } from "../../domain/drafts";
 import {
   getGoalFields,
@@ -10,7 +11,7 @@ import {
 import type { SmartPart } from "../../domain/goals";
 import { LIMITS } from "../../domain/records";
 import type { Goal } from "../../domain/records";
-import { formatFraction } from "../../i18n/format";
+import { formatCommaList, formatFraction } from "../../i18n/format";
 import { isBlank } from "../../i18n/normalize";
 import { Header } from "../../layout/Header";
 import { goBack } from "../../layout/navigation";
@@ -32,14 +33,14 @@ import { TargetDateField } from "./TargetDateField";
 const text = {
   newTitle: "هدف جديد",
   editTitle: "تعديل الهدف",
-  metCount: (count: number) => formatFraction(count, SMART_PARTS.length),
+  metCount: (count: number): string => formatFraction(count, SMART_PARTS.length),
   textMissing: "أكتب هدفي أولًا.",
   statement: "هدفي في جملة واحدة",
   statementPlaceholder: "تظهر الجملة هنا حين أكتب هدفي.",
   save: "أحفظ الهدف",
   saved: "حُفظ الهدف",
-  savedWithWarning: (parts: SmartPart[]) =>
-    `حُفظ الهدف، وينقصه: ${parts.map((part) => SMART_LABELS[part]).join("، ")}`,
+  savedWithWarning: (parts: SmartPart[]): string =>
+    `حُفظ الهدف، وينقصه: ${formatCommaList(parts.map((part) => SMART_LABELS[part]))}`,
 };
 
 const FIELDS = {
@@ -80,7 +81,7 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
   const [submitCount, setSubmitCount] = useState(0);
   const unmetParts = getUnmetParts(fields, getNow());
 
-  function save(): void {
+  function submitGoal(): void {
     if (!isGoalValid(fields)) return setSubmitCount(submitCount + 1);
     if (!saveGoal(fields, goal)) return;
     deleteDraft();
@@ -92,7 +93,7 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
     goBack();
   }
 
-  const renderField = (name: keyof typeof FIELDS, error?: string) => (
+  const renderField = (name: keyof typeof FIELDS, error?: string): ReactElement => (
     <TextField
       key={name}
       {...FIELDS[name]}
@@ -115,7 +116,7 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
           />
         </Header>
       }
-      footer={<Button title={text.save} onPress={save} />}
+      footer={<Button title={text.save} onPress={submitGoal} />}
     >
       {isRestored && <DraftNotice onDiscard={revertFields} />}
       <Card>

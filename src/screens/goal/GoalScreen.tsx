@@ -3,8 +3,8 @@ import { canAddGoal } from "../../domain/goals";
 import { MessageScreen } from "../../layout/MessageScreen";
 import { goBack } from "../../layout/navigation";
 import { useInitialRecords } from "../../state/hooks";
-import { GOAL_LIMIT_MESSAGE } from "../shared/GoalList";
 import { NotFoundScreen } from "../shared/NotFoundScreen";
+import { GOAL_LIMIT_MESSAGE } from "../shared/use-add-goal";
 import { GoalEditor } from "./GoalEditor";
 
 const text = { limitTitle: "اكتملت قائمة أهدافي", back: "أعود" };

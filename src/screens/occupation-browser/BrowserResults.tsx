@@ -1,9 +1,10 @@
+import type { ReactElement } from "react";
 import type { Occupation } from "../../domain/content-schemas";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
+import { Chip } from "../../ui/Chip";
 import { EmptyState } from "../../ui/EmptyState";
 import { Row } from "../../ui/Flex";
-import { Chip } from "../../ui/Selectable";
 import { OccupationList } from "../shared/OccupationList";
 import { OccupationRow } from "../shared/OccupationRow";
 import type { BrowserState } from "./browser-state";
@@ -25,7 +26,9 @@ interface Props {
   onClear: () => void;
 }
 
-const renderRow = (occupation: Occupation) => <OccupationRow occupation={occupation} />;
+const renderRow = (occupation: Occupation): ReactElement => (
+  <OccupationRow occupation={occupation} />
+);
 
 export function BrowserResults({ results, state, hasNoFavourites, onChange, onClear }: Props) {
   const { filters } = state;

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useActions } from "../../state/hooks";
+import { Chip } from "../../ui/Chip";
 import { Row } from "../../ui/Flex";
-import { Chip } from "../../ui/Selectable";
 import { SCALE_REQUIRED_TITLE } from "../shared/labels";
 import type { BrowserState } from "./browser-state";
 

@@ -10,7 +10,7 @@ import { FILTER_GROUPS } from "./filter-groups";
 const text = {
   title: "تصفية المهن",
   clear: "مسح",
-  show: (count: number) => `عرض النتائج (${count})`,
+  show: (count: number): string => `عرض النتائج (${count})`,
 };
 
 interface Props {

@@ -10,7 +10,7 @@ import { IconButton } from "../../ui/Button";
 import { Column, Row } from "../../ui/Flex";
 import { SearchField } from "../../ui/SearchField";
 import { contentColumn } from "../../ui/theme";
-import { createBrowserState, EMPTY_BROWSER_STATE, showsSectorTiles } from "./browser-state";
+import { createBrowserState, EMPTY_BROWSER_STATE, shouldShowSectorTiles } from "./browser-state";
 import type { BrowserParams, BrowserState } from "./browser-state";
 import { BrowserResults } from "./BrowserResults";
 import { FilterChips } from "./FilterChips";
@@ -75,7 +75,7 @@ export function OccupationBrowserScreen() {
         </Row>
         <FilterChips state={state} hasResult={scores !== undefined} onChange={updateState} />
       </Column>
-      {showsSectorTiles(listState) ? (
+      {shouldShowSectorTiles(listState) ? (
         <SectorTiles />
       ) : (
         <BrowserResults

@@ -38,7 +38,7 @@ export function createBrowserState(
   };
 }
 
-export function showsSectorTiles({
+export function shouldShowSectorTiles({
   query,
   onlyMatches,
   onlyFavourites,

@@ -3,6 +3,7 @@ import { findOccupation, getOccupation } from "../../content/occupations";
 import { getSkill, getSkillClass } from "../../content/taxonomy";
 import type { Occupation } from "../../domain/content-schemas";
 import { findOccupationPlan } from "../../domain/plans";
+import { formatFacts } from "../../i18n/format";
 import { Header } from "../../layout/Header";
 import { Screen } from "../../layout/Screen";
 import { useRecords } from "../../state/hooks";
@@ -14,7 +15,7 @@ import { IconLine } from "../../ui/IconLine";
 import { LabeledValue } from "../../ui/LabeledValue";
 import { TagList } from "../../ui/Tag";
 import { FitCard } from "../shared/FitCard";
-import { getLabels } from "../shared/labels";
+import { FACT_LABELS, getLabels } from "../shared/labels";
 import { NotFoundScreen } from "../shared/NotFoundScreen";
 import { CompareButton, FavouriteButton } from "../shared/OccupationButtons";
 import { OccupationFacts } from "../shared/OccupationFacts";
@@ -27,7 +28,6 @@ import { RouteCard } from "./RouteCard";
 const text = {
   tasks: "في يوم العمل",
   skills: "ما تحتاج إليه المهنة",
-  types: "أنماط الميول",
   alternatives: "مهن بديلة",
   createPlan: "أضع خطة لهذه المهنة",
   openPlan: "إلى خطتي لهذه المهنة",
@@ -57,7 +57,7 @@ function OccupationDetail({ occupation }: { occupation: Occupation }) {
         />
       }
     >
-      <OccupationHero occupation={occupation} subtitle={occupation.jobTitles.join(" · ")} />
+      <OccupationHero occupation={occupation} subtitle={formatFacts(occupation.jobTitles)} />
       <Card>
         <AppText>{occupation.description}</AppText>
         <OccupationFacts occupation={occupation} />
@@ -88,7 +88,7 @@ function RequirementsCard({ occupation }: { occupation: Occupation }) {
   const classIds = [...new Set(skills.map((skill) => skill.classId))];
   return (
     <Card title={text.skills}>
-      <LabeledValue label={text.types}>
+      <LabeledValue label={FACT_LABELS.types}>
         <TypeTags types={occupation.types} />
       </LabeledValue>
       {classIds.map((classId) => (

@@ -12,9 +12,9 @@ import { OccupationLink } from "../shared/OccupationRow";
 const text = {
   title: "طريقي إليها",
   now: "الآن في المدرسة",
-  subjects: (subjects: string) => `الاهتمام بدروس ${subjects}`,
+  subjects: (subjects: string): string => `الاهتمام بدروس ${subjects}`,
   track: "بعد التعليم الأساسي",
-  training: (duration: string) => `التدريب: ${duration}`,
+  training: (duration: string): string => `التدريب: ${duration}`,
   entry: "في العمل",
   shorter: "مهنة قريبة بتدريب أقصر",
 };

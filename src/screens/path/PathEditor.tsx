@@ -35,7 +35,7 @@ const text = {
   save: "أحفظ مساري",
   saved: "حُفظ مساري",
   replaceTitle: "تغيير مساري",
-  replaceMessage: (name: string) =>
+  replaceMessage: (name: string): string =>
     `سيحل هذا الاختيار وسببه محل اختياري السابق: ${name}. تبقى خططي وأهدافي كما هي.`,
   confirmReplace: "أعتمد الاختيار الجديد",
 };
@@ -68,7 +68,7 @@ export function PathEditor({ scores, preselected }: Props) {
   const [isConfirming, setIsConfirming] = useState(false);
   const occupation = findOccupation(fields.occupationId);
 
-  function save(): void {
+  function savePath(): void {
     setIsConfirming(false);
     if (!occupation || !choosePath(occupation, fields.reason)) return;
     deleteDraft();
@@ -76,9 +76,9 @@ export function PathEditor({ scores, preselected }: Props) {
     goBack();
   }
 
-  function submit(): void {
+  function submitPath(): void {
     if (!occupation || !isReasonValid(fields.reason)) setSubmitCount(submitCount + 1);
-    else if (!existing) save();
+    else if (!existing) savePath();
     else if (existing.occupationId === occupation.id && existing.reason === fields.reason) goBack();
     else setIsConfirming(true);
   }
@@ -86,7 +86,7 @@ export function PathEditor({ scores, preselected }: Props) {
   return (
     <Screen
       header={<Header title={text.title} />}
-      footer={<Button title={text.save} onPress={submit} />}
+      footer={<Button title={text.save} onPress={submitPath} />}
     >
       {isRestored && <DraftNotice onDiscard={revertFields} />}
       <Card>
@@ -124,7 +124,7 @@ export function PathEditor({ scores, preselected }: Props) {
           title={text.replaceTitle}
           message={text.replaceMessage(getOccupation(existing.occupationId).name)}
           confirmTitle={text.confirmReplace}
-          onConfirm={save}
+          onConfirm={savePath}
           onClose={() => setIsConfirming(false)}
         />
       )}

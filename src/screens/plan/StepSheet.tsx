@@ -46,7 +46,7 @@ export function StepSheet({ plan, step, initialTerm, onClose }: Props) {
   const [submitCount, setSubmitCount] = useState(0);
   const fields = { text: draft.fields.text, term };
 
-  function save(): void {
+  function saveStep(): void {
     if (!isStepTextValid(fields.text)) return setSubmitCount(submitCount + 1);
     const isSaved = step ? updateStep(plan.id, { ...step, ...fields }) : addStep(plan.id, fields);
     if (!isSaved) return;
@@ -54,7 +54,7 @@ export function StepSheet({ plan, step, initialTerm, onClose }: Props) {
     onClose();
   }
 
-  function remove(removedStep: PlanStep): void {
+  function removeStep(removedStep: PlanStep): void {
     const index = plan.steps.indexOf(removedStep);
     if (!deleteStep(plan.id, removedStep.id)) return;
     draft.deleteDraft();
@@ -75,9 +75,9 @@ export function StepSheet({ plan, step, initialTerm, onClose }: Props) {
           <ToastHost isCopy />
           <Row gap={8} align="stretch">
             {step && (
-              <Button variant="destructive" title={text.remove} onPress={() => remove(step)} />
+              <Button variant="destructive" title={text.remove} onPress={() => removeStep(step)} />
             )}
-            <Button title={text.save} onPress={save} style={{ flex: 1 }} />
+            <Button title={text.save} onPress={saveStep} style={{ flex: 1 }} />
           </Row>
         </>
       }

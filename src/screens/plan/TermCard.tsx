@@ -23,9 +23,9 @@ const TERM_PERIODS: Record<Term, string> = {
 };
 
 const text = {
-  edit: (step: PlanStep) => `تعديل الخطوة: ${step.text}`,
+  edit: (step: PlanStep): string => `تعديل الخطوة: ${step.text}`,
   suggestions: "خطوات مقترحة",
-  addSuggestion: (suggestion: StepFields) => `إضافة: ${suggestion.text}`,
+  addSuggestion: (suggestion: StepFields): string => `إضافة: ${suggestion.text}`,
   write: "أكتب خطوة",
 };
 

@@ -24,12 +24,12 @@ export function ExportButtons({ includeReflections }: { includeReflections: bool
 
   // Nothing waits for the result: Android always reports success, and iOS may never settle.
   function exportPortfolio(
-    send: (data: PortfolioData) => Promise<void>,
+    sendPortfolio: (data: PortfolioData) => Promise<void>,
     failureMessage: string,
   ): void {
     setExportCount(exportCount + 1);
     const data = collectPortfolio(store.getState().records, { includeReflections, now: getNow() });
-    send(data).catch(() =>
+    sendPortfolio(data).catch(() =>
       showToast({ message: failureMessage, icon: "circle-exclamation-point" }),
     );
   }

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { getOccupation } from "../../content/occupations";
 import { stages } from "../../content/stages";
-import { getStageStatus } from "../../domain/progress";
+import { getCompletedStages } from "../../domain/progress";
 import { isolateText } from "../../i18n/bidi";
 import { useRecords } from "../../state/hooks";
 import { findResult, getFavouriteOccupations } from "../../state/selectors";
@@ -9,7 +9,7 @@ import { Button } from "../../ui/Button";
 import { Column, Row } from "../../ui/Flex";
 import { LabeledValue } from "../../ui/LabeledValue";
 import { LinkRow } from "../../ui/LinkRow";
-import { GoalList, useAddGoal } from "../shared/GoalList";
+import { GoalList } from "../shared/GoalList";
 import { getStageHeadline } from "../shared/headlines";
 import { REASON_LABEL } from "../shared/labels";
 import { CompareButton } from "../shared/OccupationButtons";
@@ -17,6 +17,7 @@ import { OccupationLink } from "../shared/OccupationRow";
 import { PlanLink } from "../shared/PlanLink";
 import { ResultOverview } from "../shared/ResultOverview";
 import { getStageTint } from "../shared/tints";
+import { useAddGoal } from "../shared/use-add-goal";
 import { SectionCard } from "./SectionCard";
 
 const text = {
@@ -25,7 +26,7 @@ const text = {
   open: "عرض",
   add: "إضافة",
   browse: "تصفح",
-  allFavourites: (count: number) => `عرض كل المفضلة (${count})`,
+  allFavourites: (count: number): string => `عرض كل المفضلة (${count})`,
 };
 
 const MAX_LISTED_FAVOURITES = 4;
@@ -116,7 +117,7 @@ export function FavouritesSection() {
 
 export function StagesSection() {
   const records = useRecords((allRecords) => allRecords);
-  const completedStages = stages.filter((stage) => getStageStatus(stage, records) === "completed");
+  const completedStages = getCompletedStages(stages, records);
   return (
     <SectionCard name="stages" isEmpty={completedStages.length === 0}>
       {completedStages.map(({ number, icon, title }) => (

@@ -13,8 +13,8 @@ import { GRADE_LABELS } from "../shared/labels";
 
 const text = {
   unnamed: "ملفي المهني",
-  grade: (label: string) => `الصف ${label}`,
-  progress: (count: number) => `أنهيت ${formatFraction(count, stages.length)} مراحل`,
+  grade: (label: string): string => `الصف ${label}`,
+  progress: (count: number): string => `أنهيت ${formatFraction(count, stages.length)} مراحل`,
 };
 
 export function ProfileCard({ children }: { children: ReactNode }) {

@@ -6,8 +6,8 @@ import { Notice } from "../../ui/Notice";
 import { formatTypeNames } from "../shared/labels";
 
 const text = {
-  tie: ({ types }: Tie) => `تعادلت درجاتي في ${formatTypeNames(types)}.`,
-  excluded: ({ excludedTypes }: Tie) =>
+  tie: ({ types }: Tie): string => `تعادلت درجاتي في ${formatTypeNames(types)}.`,
+  excluded: ({ excludedTypes }: Tie): string =>
     `الرمز يتسع لثلاثة أنماط بترتيب ثابت، فبقي خارجه بالدرجة نفسها: ${formatTypeNames(excludedTypes)}.`,
   fixedOrder: "الترتيب في الرمز عند التعادل لا يعني أن نمطًا أقوى من غيره.",
   zeroScores: "الحرف الرمادي يكمل الرمز فقط، فلم أحب أيًا من أنشطة نمطه.",

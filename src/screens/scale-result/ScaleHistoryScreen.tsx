@@ -20,10 +20,10 @@ import { TopCode } from "../shared/TopCode";
 
 const text = {
   title: "محاولاتي",
-  attempt: (position: number) => `المحاولة ${position}`,
+  attempt: (position: number): string => `المحاولة ${position}`,
   single: "حين أعيد المقياس، أرى هنا كيف تغيّرت درجة كل نمط.",
   several: "تعتمد المهن المقترحة على أحدث محاولة.",
-  change: (difference: number) => {
+  change: (difference: number): string => {
     if (difference === 0) return "لم تتغير";
     return difference > 0 ? `زادت ${difference}` : `نقصت ${-difference}`;
   },

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
-import { findOpenAttempt, getTopTypes } from "../../domain/scale";
-import { getProfileShape } from "../../domain/scale-interpretation";
+import { findOpenAttempt } from "../../domain/scale";
+import { getInterestTypes, getProfileShape } from "../../domain/scale-interpretation";
 import { Header } from "../../layout/Header";
 import { goBack } from "../../layout/navigation";
 import { Screen } from "../../layout/Screen";
@@ -38,7 +38,7 @@ export function ScaleResultScreen() {
   const { scores } = result;
   const isClear = getProfileShape(scores) === "clear";
 
-  function retake(): void {
+  function startRetake(): void {
     if (startAttempt()) router.replace("/scale");
   }
 
@@ -62,11 +62,9 @@ export function ScaleResultScreen() {
         <ResultNotes scores={scores} />
       </Card>
       <Deferred>
-        {getTopTypes(scores)
-          .filter((type) => scores[type] > 0)
-          .map((type) => (
-            <TypeCard key={type} type={type} score={scores[type]} showExperiment={isClear} />
-          ))}
+        {getInterestTypes(scores).map((type) => (
+          <TypeCard key={type} type={type} score={scores[type]} showExperiment={isClear} />
+        ))}
         <MatchList scores={scores} />
         <Card>
           <AppText variant="caption" secondary>
@@ -76,7 +74,7 @@ export function ScaleResultScreen() {
             variant="tonal"
             icon="rotate-ccw"
             title={hasOpenAttempt ? text.resume : text.retake}
-            onPress={retake}
+            onPress={startRetake}
           />
         </Card>
       </Deferred>

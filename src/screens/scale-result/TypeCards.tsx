@@ -13,7 +13,7 @@ import { TagList } from "../../ui/Tag";
 import { getTypeTint } from "../shared/tints";
 
 const text = {
-  title: (name: string, code: TypeCode) => `النمط ${name} (${isolateText(code)})`,
+  title: (name: string, code: TypeCode): string => `النمط ${name} (${isolateText(code)})`,
   environments: "بيئات عمل تناسبه",
   experiment: "أجرّبه هذا الأسبوع",
   experiments: "تجارب أختار منها هذا الأسبوع",

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { Row } from "../../ui/Flex";
-import { Segment } from "../../ui/Selectable";
+import { Segment } from "../../ui/Segment";
 import { radii } from "../../ui/theme";
 
 const text = { label: "إجابتي" };

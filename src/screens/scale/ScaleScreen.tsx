@@ -47,7 +47,7 @@ function Questionnaire({ responses }: { responses: ScaleAttempt["responses"] }) 
     setIndex(nextIndex);
   }
 
-  const respond = (liked: boolean): void => {
+  const saveResponse = (liked: boolean): void => {
     if (answerScaleItem(item.id, liked)) goToItem(index + 1);
     else setUnsavedResponse(liked);
   };
@@ -58,7 +58,10 @@ function Questionnaire({ responses }: { responses: ScaleAttempt["responses"] }) 
       footer={
         <>
           <TapGuard key={item.id}>
-            <ResponseButtons value={unsavedResponse ?? responses[item.id]} onRespond={respond} />
+            <ResponseButtons
+              value={unsavedResponse ?? responses[item.id]}
+              onRespond={saveResponse}
+            />
           </TapGuard>
           {index > 0 ? (
             <Button variant="text" title={text.previous} onPress={() => goToItem(index - 1)} />

@@ -18,7 +18,7 @@ export function ResetSheet({ onClose }: { onClose: () => void }) {
   const [submitCount, setSubmitCount] = useState(0);
   const isConfirmed = isResetConfirmed(typedWord);
 
-  function confirm(): void {
+  function confirmReset(): void {
     if (!isConfirmed) return setSubmitCount(submitCount + 1);
     onClose();
     resetAllData();
@@ -30,7 +30,7 @@ export function ResetSheet({ onClose }: { onClose: () => void }) {
       title={text.title}
       message={text.message}
       confirmTitle={text.confirm}
-      onConfirm={confirm}
+      onConfirm={confirmReset}
       onClose={onClose}
     >
       <TextField

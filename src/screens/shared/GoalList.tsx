@@ -1,48 +1,23 @@
 import { router } from "expo-router";
 import { Fragment } from "react";
-import { canAddGoal } from "../../domain/goals";
-import { LIMITS } from "../../domain/records";
 import type { Goal } from "../../domain/records";
 import { isolateText } from "../../i18n/bidi";
 import { formatDate } from "../../i18n/dates";
 import { useActions, useRecords } from "../../state/hooks";
 import { AppText } from "../../ui/AppText";
-import { Button, IconButton } from "../../ui/Button";
-import { Card, Divider } from "../../ui/Card";
+import { IconButton } from "../../ui/Button";
+import { Divider } from "../../ui/Card";
 import { Column, Row } from "../../ui/Flex";
 import { TapGuard } from "../../ui/TapGuard";
 import { SmartChecklist } from "./SmartChecklist";
 
 const text = {
-  add: "أضيف هدفًا",
-  edit: (goal: Goal) => `تعديل الهدف: ${goal.text}`,
-  remove: (goal: Goal) => `حذف الهدف: ${goal.text}`,
+  edit: (goal: Goal): string => `تعديل الهدف: ${goal.text}`,
+  remove: (goal: Goal): string => `حذف الهدف: ${goal.text}`,
   removed: "حُذف الهدف",
   undo: "تراجع",
-  date: (date: string) => (date ? `الموعد: ${formatDate(date)}` : "بلا موعد"),
+  date: (date: string): string => (date ? `الموعد: ${formatDate(date)}` : "بلا موعد"),
 };
-
-export const GOAL_LIMIT_MESSAGE = `الحد الأقصى ${LIMITS.goalCount} أهداف. أحذف هدفًا لأضيف غيره.`;
-
-/** Returns a function that opens a new goal, or shows the limit. */
-export function useAddGoal(): () => void {
-  const { showToast } = useActions();
-  const canAdd = useRecords(({ goals }) => canAddGoal(goals));
-  return () => {
-    if (canAdd) router.push("/goals/new");
-    else showToast({ message: GOAL_LIMIT_MESSAGE, icon: "info" });
-  };
-}
-
-export function GoalsCard({ title }: { title: string }) {
-  const addGoal = useAddGoal();
-  return (
-    <Card title={title}>
-      <GoalList />
-      <Button variant="tonal" icon="plus" title={text.add} onPress={addGoal} />
-    </Card>
-  );
-}
 
 export function GoalList() {
   const goals = useRecords((records) => records.goals);
@@ -58,7 +33,7 @@ export function GoalList() {
   }
 
   return (
-    // A deletion moves the next goal's Delete button under the finger.
+    // A deletion moves the next goal's Delete button to the same touch position.
     <TapGuard contentKey={goals.length} style={{ gap: 8 }}>
       {goals.map((goal, index) => (
         <Fragment key={goal.id}>

@@ -6,8 +6,8 @@ import { IconButton } from "../../ui/Button";
 import { useColors } from "../../ui/theme";
 
 const text = {
-  favourite: (name: string) => `المفضلة: ${name}`,
-  compare: (name: string) => `المقارنة: ${name}`,
+  favourite: (name: string): string => `المفضلة: ${name}`,
+  compare: (name: string): string => `المقارنة: ${name}`,
   added: "أُضيفت إلى المقارنة",
   full: `تتسع المقارنة لـ${LIMITS.comparisonCount} مهن فقط`,
   open: "عرض",
@@ -43,7 +43,7 @@ export function CompareButton({ occupation, borderless }: Props) {
   const { primary } = useColors();
   const isCompared = useAppState(({ comparedIds }) => comparedIds.includes(occupation.id));
 
-  function toggle(): void {
+  function toggleComparison(): void {
     const isToggled = toggleCompared(occupation.id);
     if (isCompared) return;
     showToast({
@@ -61,7 +61,7 @@ export function CompareButton({ occupation, borderless }: Props) {
       icon={isCompared ? "square-check" : "columns-3"}
       color={isCompared ? primary : undefined}
       borderless={borderless}
-      onPress={toggle}
+      onPress={toggleComparison}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { useDeferredValue, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { occupations } from "../../content/occupations";
 import type { Occupation } from "../../domain/content-schemas";
@@ -39,7 +40,7 @@ export function OccupationPicker({ sector, excludedIds = [], onPick }: Props) {
     ({ id }) => !excludedIds.includes(id),
   );
 
-  const renderRow = (occupation: Occupation) => (
+  const renderRow = (occupation: Occupation): ReactElement => (
     <Card style={styles.row}>
       <OccupationLink
         occupation={occupation}

@@ -7,8 +7,8 @@ import { MessageScreen } from "../../layout/MessageScreen";
 import { useRecords } from "../../state/hooks";
 
 const text = {
-  title: (stage: Stage) => `مرحلة «${stage.title}» مقفلة`,
-  action: (stage: Stage) => `إلى مرحلة «${stage.title}»`,
+  title: (stage: Stage): string => `مرحلة «${stage.title}» مقفلة`,
+  action: (stage: Stage): string => `إلى مرحلة «${stage.title}»`,
 };
 
 export function getLockMessage(stage: Stage): string {

@@ -6,7 +6,7 @@ import { Row } from "../../ui/Flex";
 import { radii, useColors } from "../../ui/theme";
 import { getTypeTint } from "./tints";
 
-const text = { label: (code: string) => `رمز ميولي ${code}` };
+const text = { label: (code: string): string => `رمز ميولي ${code}` };
 
 /** The three-letter code. A letter whose type scored 0 is grey. */
 export function TopCode({ scores }: { scores: Scores }) {

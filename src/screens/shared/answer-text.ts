@@ -18,8 +18,8 @@ import { isBlank } from "../../i18n/normalize";
 import { getLabels, UNKNOWN_OPTION, VIEWPOINT_LABELS } from "./labels";
 
 const text = {
-  sortScore: (fraction: string) => `وضعت ${fraction} في المكان الأنسب`,
-  bestAnswer: (label: string) => `الإجابة الأنسب: ${label}`,
+  sortScore: (fraction: string): string => `وضعت ${fraction} في المكان الأنسب`,
+  bestAnswer: (label: string): string => `الإجابة الأنسب: ${label}`,
 };
 
 const joinLabels = (options: Option[]): string => formatCommaList(getLabels(options));

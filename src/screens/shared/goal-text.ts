@@ -2,6 +2,7 @@ import { SMART_TEXT_PARTS } from "../../domain/goals";
 import type { GoalFields } from "../../domain/records";
 import { isolateText } from "../../i18n/bidi";
 import { formatDate } from "../../i18n/dates";
+import { formatCommaList } from "../../i18n/format";
 import { isBlank } from "../../i18n/normalize";
 
 // Each opening ends with a colon, so that any phrasing of the student's can follow it.
@@ -28,5 +29,5 @@ export function formatGoalStatement(goal: GoalFields): string {
     .filter((part) => !isBlank(goal[part]))
     .map((part) => `${CLAUSE_OPENINGS[part]} ${isolateText(trimClause(goal[part]))}`);
   if (goal.targetDate) clauses.push(`${CLAUSE_OPENINGS.targetDate} ${formatDate(goal.targetDate)}`);
-  return `${clauses.join("، ")}.`;
+  return `${formatCommaList(clauses)}.`;
 }

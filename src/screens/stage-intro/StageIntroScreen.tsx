@@ -28,7 +28,7 @@ const ACTIVITY_COUNT_FORMS = {
 };
 
 const text = {
-  position: (stage: Stage) => `المرحلة ${formatFraction(stage.number, stages.length)}`,
+  position: (stage: Stage): string => `المرحلة ${formatFraction(stage.number, stages.length)}`,
   duration: "من 10 إلى 15 دقيقة",
   goals: "في هذه المرحلة",
   begin: "أبدأ",

@@ -23,12 +23,12 @@ const STAGE_COUNT_FORMS = {
 };
 
 const text = {
-  greeting: (name: string) => (isBlank(name) ? "أهلًا وسهلًا" : `أهلًا ${isolateText(name)}`),
-  first: (stage: Stage) => `رحلتي تبدأ بسؤال: ${stage.title}؟`,
-  progress: (count: number, stage: Stage) =>
+  greeting: (name: string): string => (isBlank(name) ? "أهلًا وسهلًا" : `أهلًا ${isolateText(name)}`),
+  first: (stage: Stage): string => `رحلتي تبدأ بسؤال: ${stage.title}؟`,
+  progress: (count: number, stage: Stage): string =>
     `أنهيت ${formatCount(count, STAGE_COUNT_FORMS)}، والتالية: ${stage.title}`,
   finished: "أنهيت المراحل العشر، وبدأ طريقي.",
-  begin: (stage: Stage) => `أبدأ المرحلة ${stage.number}`,
+  begin: (stage: Stage): string => `أبدأ المرحلة ${stage.number}`,
   resume: "أتابع من حيث توقفت",
 };
 

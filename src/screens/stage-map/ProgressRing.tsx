@@ -5,7 +5,7 @@ import { AppText } from "../../ui/AppText";
 import { getCirclePoint } from "../../ui/geometry";
 import { getHue, useColors } from "../../ui/theme";
 
-const text = { label: (fraction: string) => `المراحل المكتملة: ${fraction}` };
+const text = { label: (fraction: string): string => `المراحل المكتملة: ${fraction}` };
 
 const SIZE = 100;
 const RADIUS = 44;

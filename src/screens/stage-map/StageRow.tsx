@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { stages } from "../../content/stages";
 import type { Stage } from "../../domain/content-schemas";
@@ -30,12 +31,12 @@ export function StageRow({ stage, isCurrent }: { stage: Stage; isCurrent: boolea
   const statusColor = isLocked ? colors.textSecondary : colors.primary;
   const title = `${stage.number}. ${stage.title}`;
 
-  function open(): void {
+  function openStage(): void {
     if (isLocked) showToast({ message: getLockMessage(stage), icon: "lock" });
     else router.push(`/stages/${stage.number}`);
   }
 
-  const renderConnector = (isVisible: boolean, isReached: boolean) => (
+  const renderConnector = (isVisible: boolean, isReached: boolean): ReactElement => (
     <View
       style={[
         styles.connector,
@@ -49,7 +50,7 @@ export function StageRow({ stage, isCurrent }: { stage: Stage; isCurrent: boolea
       aria-label={`${title}، ${STATUS_LABELS[status]}، ${percent}%`}
       accessibilityHint={stage.goalLine}
       style={styles.row}
-      onPress={open}
+      onPress={openStage}
     >
       <View style={styles.rail}>
         {renderConnector(stage.number > 1, !isLocked)}

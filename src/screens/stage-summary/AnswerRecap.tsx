@@ -15,7 +15,7 @@ import { formatAnswer } from "../shared/answer-text";
 const text = {
   title: "إجاباتي",
   unanswered: "لم أجب بعد",
-  edit: (label: string) => `تعديل: ${label}`,
+  edit: (label: string): string => `تعديل: ${label}`,
 };
 
 export function AnswerRecap({ stage }: { stage: Stage }) {

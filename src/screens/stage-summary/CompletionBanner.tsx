@@ -13,8 +13,8 @@ import { useColors } from "../../ui/theme";
 import { getStageTint } from "../shared/tints";
 
 const text = {
-  completed: (stage: Stage) => `أنهيت مرحلة «${stage.title}»`,
-  unlocked: (stage: Stage) => `فُتحت مرحلة «${stage.title}»`,
+  completed: (stage: Stage): string => `أنهيت مرحلة «${stage.title}»`,
+  unlocked: (stage: Stage): string => `فُتحت مرحلة «${stage.title}»`,
   finalTitle: "أنهيت المراحل العشر",
   finalMessage: "عرفت نفسي أكثر، واخترت مساري. كل ما أنجزته محفوظ في ملفي.",
 };

@@ -1,5 +1,6 @@
 import { Redirect, router } from "expo-router";
 import { useEffect } from "react";
+import type { ReactElement } from "react";
 import { stages } from "../../content/stages";
 import type { Stage } from "../../domain/content-schemas";
 import { canCompleteStage, getStageStatus } from "../../domain/progress";
@@ -39,7 +40,7 @@ function StageSummary({ stage }: { stage: Stage }) {
 
   if (!isCompleted && !canComplete) return <Redirect href={`/stages/${stage.number}`} />;
 
-  function renderAction() {
+  function renderAction(): ReactElement {
     if (!isCompleted) return <Button title={text.retry} onPress={() => completeStage(stage)} />;
     if (isNewlyCompleted && stage.number === stages.length) {
       return <Button title={text.toPortfolio} onPress={() => router.replace("/portfolio")} />;

@@ -25,7 +25,7 @@ export function WelcomeScreen() {
   const [firstName, setFirstName] = useState("");
   const [submitCount, setSubmitCount] = useState(0);
 
-  function start(): void {
+  function submitProfile(): void {
     // Saving the profile removes this route, and the router opens Stage Map.
     if (grade && firstName.length <= LIMITS.nameLength)
       saveProfile({ grade, firstName, textSize: "normal" });
@@ -33,7 +33,7 @@ export function WelcomeScreen() {
   }
 
   return (
-    <Screen footer={<Button title={text.start} onPress={start} />}>
+    <Screen footer={<Button title={text.start} onPress={submitProfile} />}>
       <Column gap={0} align="center" style={{ flexGrow: 1, justifyContent: "center" }}>
         <TypeOrbit />
         <Heading variant="display">{APP_NAME}</Heading>

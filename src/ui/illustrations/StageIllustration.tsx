@@ -29,7 +29,7 @@ const SCENES = [
 export function StageIllustration({ stageNumber }: { stageNumber: number }) {
   const colors = useColors();
   const Scene = SCENES[stageNumber - 1];
-  if (!Scene) throw new RangeError(`Unknown stageNumber ${stageNumber}`);
+  if (!Scene) throw new Error(`Unknown stageNumber "${stageNumber}"`);
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width="100%" height="100%" viewBox="0 0 320 180">

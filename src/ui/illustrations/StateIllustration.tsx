@@ -14,18 +14,6 @@ import {
   UpdateScene,
 } from "./stateScenes";
 
-export type StateIllustrationName =
-  | "search"
-  | "favourites"
-  | "compare"
-  | "scale"
-  | "locked"
-  | "notFound"
-  | "error"
-  | "update"
-  | "plan"
-  | "celebration";
-
 const SCENES = {
   search: SearchScene,
   favourites: FavouritesScene,
@@ -38,6 +26,8 @@ const SCENES = {
   plan: PlanScene,
   celebration: CelebrationScene,
 };
+
+export type StateIllustrationName = keyof typeof SCENES;
 
 /** Decorative. Drawn for the `background` and `surface` colors. */
 export function StateIllustration({ name }: { name: StateIllustrationName }) {

@@ -4,7 +4,7 @@ import { activities, stages } from "../../../content/stages";
 import { findAnswerValue } from "../../../domain/answers";
 import type { Occupation } from "../../../domain/content-schemas";
 import { findStrengths } from "../../../domain/findings";
-import { getStageStatus } from "../../../domain/progress";
+import { getCompletedStages } from "../../../domain/progress";
 import type { FinishedAttempt, Goal, Plan, Records } from "../../../domain/records";
 import { isolateText } from "../../../i18n/bidi";
 import { formatDate, toLocalDate } from "../../../i18n/dates";
@@ -87,9 +87,10 @@ export function collectPortfolio(
     goals,
     plans: mainPlan ? [mainPlan, ...otherPlans] : [],
     favourites: getFavouriteOccupations(records).reverse(),
-    stageFindings: stages
-      .filter((stage) => getStageStatus(stage, records) === "completed")
-      .map(({ number, title }) => ({ label: title, text: getStageHeadline(number, records) })),
+    stageFindings: getCompletedStages(stages, records).map(({ number, title }) => ({
+      label: title,
+      text: getStageHeadline(number, records),
+    })),
     traits: getTraitComparison(answers).rows.map(({ trait }) => trait.label),
     skills: getLabels(findStrengths(getSkillRatings(answers))),
     values: getLabels(getChosenOptions(answers, ACTIVITY_IDS.values)),

@@ -9,7 +9,7 @@ import { getInterestTypes, getProfileShape } from "../../../domain/scale-interpr
 import { TERMS } from "../../../domain/vocabulary";
 import { isolateText } from "../../../i18n/bidi";
 import { formatDate } from "../../../i18n/dates";
-import { formatFacts, formatFraction, formatList } from "../../../i18n/format";
+import { formatCommaList, formatFacts, formatFraction, formatList } from "../../../i18n/format";
 import { formatGoalStatement } from "../../shared/goal-text";
 import { getResultHeadline } from "../../shared/headlines";
 import {
@@ -31,14 +31,14 @@ import type { LabeledText, PortfolioData } from "./portfolio-data";
 const text = {
   track: "بعد التعليم الأساسي",
   training: "التدريب",
-  topTypes: (names: string) => `أعلى أنماطي: ${names}`,
-  resultDate: (date: string) => `تاريخ المقياس: ${date}`,
+  topTypes: (names: string): string => `أعلى أنماطي: ${names}`,
+  resultDate: (date: string): string => `تاريخ المقياس: ${date}`,
   traits: "صفاتي",
   skills: "مهاراتي",
   values: "قيمي في العمل",
-  plan: (name: string) => `خطتي نحو ${name}`,
-  otherPlans: (names: string) => `لي في التطبيق خطط أخرى: ${names}.`,
-  moreFavourites: (count: number) => `بقية المفضلة في التطبيق: ${count}`,
+  plan: (name: string): string => `خطتي نحو ${name}`,
+  otherPlans: (names: string): string => `لي في التطبيق خطط أخرى: ${names}.`,
+  moreFavourites: (count: number): string => `بقية المفضلة في التطبيق: ${count}`,
 };
 
 const MAX_FAVOURITES = 6;
@@ -108,11 +108,12 @@ export function renderResult({ result }: PortfolioData): Html | undefined {
 }
 
 export function renderStrengths({ traits, skills, values }: PortfolioData): Html | undefined {
-  const joinFirst = (labels: string[]): string => labels.slice(0, MAX_STRENGTHS).join("، ");
+  const formatStrengths = (labels: string[]): string =>
+    formatCommaList(labels.slice(0, MAX_STRENGTHS));
   return renderTable([
-    { label: text.traits, text: joinFirst(traits) },
-    { label: text.skills, text: joinFirst(skills) },
-    { label: text.values, text: joinFirst(values) },
+    { label: text.traits, text: formatStrengths(traits) },
+    { label: text.skills, text: formatStrengths(skills) },
+    { label: text.values, text: formatStrengths(values) },
   ]);
 }
 
@@ -152,9 +153,9 @@ export function renderPlan({ plans: [plan, ...otherPlans] }: PortfolioData): Htm
         </tr>`,
     ),
   );
-  const otherNames = otherPlans
-    .map(({ occupationId }) => getOccupation(occupationId).name)
-    .join("، ");
+  const otherNames = formatCommaList(
+    otherPlans.map(({ occupationId }) => getOccupation(occupationId).name),
+  );
   return html`<h3>${text.plan(getOccupation(plan.occupationId).name)}</h3>
     <table class="lined compact">
       ${rows}

@@ -23,12 +23,12 @@ const text = {
   professional: "مع أهل المهنة",
   notes: "ما اتفقنا عليه",
   disclaimer: `من تطبيق ${APP_NAME}. مقياس الميول أداة للاستكشاف، وليس اختبارًا مثبتًا علميًا. مدد التدريب تقريبية. المربع المملوء معيار متحقق أو خطوة منجزة.`,
-  familyQuestions: (occupation: string) => [
+  familyQuestions: (occupation: string): string[] => [
     "أي نقاط القوة تظهر عندي في البيت؟",
     `ما الذي يطمئنكم وما الذي يقلقكم في ${occupation}؟`,
     "ما الوقت والتكلفة اللذان نستطيع تحملهما؟",
   ],
-  counsellorQuestions: (occupation: string) => [
+  counsellorQuestions: (occupation: string): string[] => [
     `ما شروط القبول الحالية في المسار المؤدي إلى ${occupation}؟`,
     "أين أجد تدريبًا قريبًا أو منحة تناسب ظروفي؟",
     "ما البديل إن لم يتيسر خياري الأول؟",

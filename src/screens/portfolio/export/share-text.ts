@@ -5,6 +5,7 @@ import type { FinishedAttempt, Plan } from "../../../domain/records";
 import { MAX_SCORE } from "../../../domain/scale";
 import { TERMS } from "../../../domain/vocabulary";
 import { isolateText } from "../../../i18n/bidi";
+import { formatCommaList } from "../../../i18n/format";
 import { formatGoalStatement } from "../../shared/goal-text";
 import { getResultHeadline } from "../../shared/headlines";
 import { APP_NAME, formatOccupationFacts, REASON_LABEL, TERM_LABELS } from "../../shared/labels";
@@ -13,10 +14,10 @@ import type { LabeledText, PortfolioData } from "./portfolio-data";
 
 const text = {
   title: `ملفي المهني من تطبيق ${APP_NAME}`,
-  reason: (reason: string) => `${REASON_LABEL} ${reason}`,
-  code: (code: string) => `رمز ميولي: ${isolateText(code)}`,
-  scores: (scores: string) => `درجاتي من ${MAX_SCORE}: ${scores}`,
-  plan: (name: string) => `خطتي نحو ${name}`,
+  reason: (reason: string): string => `${REASON_LABEL} ${reason}`,
+  code: (code: string): string => `رمز ميولي: ${isolateText(code)}`,
+  scores: (scores: string): string => `درجاتي من ${MAX_SCORE}: ${scores}`,
+  plan: (name: string): string => `خطتي نحو ${name}`,
   done: " (أنجزتها)",
 };
 
@@ -29,7 +30,9 @@ function formatSection(title: string, lines: string[]): string {
 }
 
 function formatResult({ scores, topCode }: FinishedAttempt): string[] {
-  const scoreList = inclinationTypes.map(({ code, name }) => `${name} ${scores[code]}`).join("، ");
+  const scoreList = formatCommaList(
+    inclinationTypes.map(({ code, name }) => `${name} ${scores[code]}`),
+  );
   return [getResultHeadline(scores), text.code(topCode), text.scores(scoreList)];
 }
 

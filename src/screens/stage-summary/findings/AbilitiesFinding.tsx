@@ -9,9 +9,9 @@ import { RatingBars } from "./RatingBars";
 
 const text = {
   legend: "ما أستمتع به مكتوب بخط عريض.",
-  strong: (abilities: string) => `متعة وقدرة معًا: ${abilities}`,
+  strong: (abilities: string): string => `متعة وقدرة معًا: ${abilities}`,
   strongAdvice: "من هنا أبدأ البحث عن مهنتي.",
-  developing: (abilities: string) => `متعة تنتظر التدريب: ${abilities}`,
+  developing: (abilities: string): string => `متعة تنتظر التدريب: ${abilities}`,
   developingAdvice: "ما أحبه يسهل أن أصبر على تعلمه.",
 };
 

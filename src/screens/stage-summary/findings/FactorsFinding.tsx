@@ -12,7 +12,7 @@ import { InsightCard } from "./InsightCard";
 import { RatingBars } from "./RatingBars";
 
 const text = {
-  alternatives: ({ name }: Occupation) => `بدائلي عن ${name}`,
+  alternatives: ({ name }: Occupation): string => `بدائلي عن ${name}`,
   chosen: "بديلي المختار",
 };
 

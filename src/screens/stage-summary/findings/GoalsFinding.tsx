@@ -1,4 +1,4 @@
-import { GoalsCard } from "../../shared/GoalList";
+import { GoalsCard } from "../../shared/GoalsCard";
 import type { FindingProps } from "./finding-props";
 
 export function GoalsFinding({ headline }: FindingProps) {

@@ -18,7 +18,7 @@ const text = {
   noSteps: "لا خطوات بعد",
   edit: "أعدّل خطتي",
   create: "أضع خطتي",
-  obstacle: (label: string) => `أستعد لعقبة: ${label}`,
+  obstacle: (label: string): string => `أستعد لعقبة: ${label}`,
 };
 
 export function PlanFinding({ headline, records }: FindingProps) {

@@ -13,7 +13,7 @@ import type { FindingProps } from "./finding-props";
 import { InsightCard } from "./InsightCard";
 
 const text = {
-  hiddenStrengths: (traits: string) => `قوة لم أنتبه لها: ${traits}`,
+  hiddenStrengths: (traits: string): string => `قوة لم أنتبه لها: ${traits}`,
   hiddenExplanation: "يراها غيري فيّ ولم أخترها لنفسي. أسألهم: في أي موقف ظهرت؟",
 };
 
