@@ -11,7 +11,7 @@ export interface FakeAds extends AdsService {
 export function createFakeAds(mode: AdMode): FakeAds {
   const calls: FakeAds["calls"] = [];
 
-  function respond(method: keyof AdsService, args: unknown[]): Promise<AdOutcome> {
+  function simulateRequest(method: keyof AdsService, args: unknown[]): Promise<AdOutcome> {
     calls.push({ method, args });
     if (mode === "fail") return Promise.reject(new Error(`${method} failed in mode "fail"`));
     return Promise.resolve(mode === "fill" ? "shown" : "skipped");
@@ -23,7 +23,7 @@ export function createFakeAds(mode: AdMode): FakeAds {
       calls.push({ method: "showBanner", args });
       return { fill: SampleBanner, fail: FailingBanner, offline: null }[mode];
     },
-    loadInterstitial: (...args) => respond("loadInterstitial", args),
-    showInterstitial: (...args) => respond("showInterstitial", args),
+    loadInterstitial: (...args) => simulateRequest("loadInterstitial", args),
+    showInterstitial: (...args) => simulateRequest("showInterstitial", args),
   };
 }

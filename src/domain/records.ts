@@ -14,7 +14,8 @@ export const LIMITS = {
   comparisonCount: 3,
 } as const;
 
-const createTextSchema = (maxLength: number) => v.pipe(v.string(), v.maxLength(maxLength));
+const createTextSchema = (maxLength: number): v.GenericSchema<string> =>
+  v.pipe(v.string(), v.maxLength(maxLength));
 
 const Timestamp = v.pipe(v.string(), v.isoTimestamp());
 // isoDate alone accepts days that do not exist, such as 30 February.

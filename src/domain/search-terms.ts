@@ -13,13 +13,13 @@ const STOP_WORDS = new Set(
     .map(normalizeText),
 );
 
-export interface Term {
+export interface SearchTerm {
   /** Normalized, without the article. */
   word: string;
   stem: string;
 }
 
-export function extractTerms(text: string): Term[] {
+export function extractTerms(text: string): SearchTerm[] {
   return normalizeText(text)
     .split(SEPARATORS)
     .filter((word) => word !== "" && !STOP_WORDS.has(word))
@@ -46,7 +46,7 @@ const MIN_TYPO_LENGTH = 4;
 export const TYPO_SIMILARITY = 0.3;
 
 /** How well a typed term matches a catalog term, from 0 to 1. */
-export function computeSimilarity(typed: Term, indexed: Term): number {
+export function computeSimilarity(typed: SearchTerm, indexed: SearchTerm): number {
   if (typed.word === indexed.word) return 1;
   if (typed.stem === indexed.stem) return 0.85;
   // The conjunction «و» is written attached to the next word.

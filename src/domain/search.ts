@@ -2,7 +2,7 @@ import { isBlank, normalizeText } from "../i18n/normalize";
 import { sortByScore } from "./collections";
 import type { Occupation } from "./content-schemas";
 import { computeSimilarity, extractTerms, TYPO_SIMILARITY } from "./search-terms";
-import type { Term } from "./search-terms";
+import type { SearchTerm } from "./search-terms";
 
 /** The searchable fields, with the weight of a match in each. */
 const FIELDS: { weight: number; getPhrases: (occupation: Occupation) => string[] }[] = [
@@ -16,7 +16,7 @@ const FIELDS: { weight: number; getPhrases: (occupation: Occupation) => string[]
 const NEAR_MATCH_RATIO = 0.8;
 
 interface IndexEntry {
-  term: Term;
+  term: SearchTerm;
   weights: Map<Occupation, number>;
 }
 
@@ -48,7 +48,7 @@ function getIndex(occupations: readonly Occupation[]): IndexEntry[] {
 }
 
 /** Each occupation's best score for one typed term. Typos count only when nothing else matches. */
-function scoreTerm(index: IndexEntry[], typed: Term): Map<Occupation, number> {
+function scoreTerm(index: IndexEntry[], typed: SearchTerm): Map<Occupation, number> {
   const matches = index
     .map(({ term, weights }) => ({ weights, similarity: computeSimilarity(typed, term) }))
     .filter(({ similarity }) => similarity > 0);

@@ -20,7 +20,7 @@ function AndroidDateDialog({ initialDate, onConfirm, onDismiss }: DatePickerProp
 
   useEffect(() => {
     let isOpen = true;
-    function reportResult(date?: Date) {
+    function reportResult(date?: Date): void {
       if (!isOpen) return;
       isOpen = false;
       handleResult(date);

@@ -8,7 +8,7 @@ export const AD_REQUEST: AdRequest = { nonPersonalized: true };
 export interface AdActions {
   /** Loads an interstitial if a new stage completion has made one due. */
   prepareInterstitial: () => Promise<void>;
-  /** Ends a new completion's celebration, and shows the interstitial if it has loaded. */
+  /** Clears newlyCompletedStageNumber, and shows the interstitial if it has loaded. */
   leaveSummary: () => Promise<void>;
 }
 

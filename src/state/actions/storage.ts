@@ -39,7 +39,7 @@ export function createStorageActions({
         services.storage.clearAll();
         loadRecords();
       } catch {
-        // clearAll can throw before or after it deletes the file, so the state is read again.
+        // clearAll can throw before or after it erases the keys, so the state is read again.
         loadRecords();
         store.setState({ toast: SAVE_FAILED_TOAST });
       }
