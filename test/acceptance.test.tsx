@@ -101,7 +101,9 @@ test("8. a goal dated yesterday saves with a warning, and can be deleted from th
   await pressButton(/^محدد بزمن:/);
   await pressButton("أحفظ الهدف");
 
-  expect(screen.getByRole("alert")).toHaveTextContent(/حُفظ الهدف، وينقصه: .*محدد بزمن/);
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    /حُفظ الهدف. معايير لم تتحقق بعد: .*محدد بزمن/,
+  );
   expect(readRecords(services).goals).toMatchObject([
     { text: "أتعلم الخياطة", targetDate: "2027-01-09" },
   ]);

@@ -5,8 +5,8 @@ import { isStepTextValid, suggestSteps } from "../domain/plans";
 import type { StepFields } from "../domain/plans";
 import { GRADES, TERMS } from "../domain/vocabulary";
 import type { Grade } from "../domain/vocabulary";
-import { occupations } from "./occupations";
-import { educationRoutes, getEducationRoute } from "./routes";
+import { getOccupation, occupations } from "./occupations";
+import { sortByTrainingLength, educationRoutes, getEducationRoute } from "./routes";
 import { getSubject } from "./taxonomy";
 
 const PLACEHOLDER_DELIMITER = /[{}]/;
@@ -95,4 +95,9 @@ describe("suggested plan steps", () => {
       findSuggestions((steps) => TERMS.some((term) => !steps.some((step) => step.term === term))),
     ).toEqual([]);
   });
+});
+
+test("sorts occupations by training length, shortest first", () => {
+  const sorted = sortByTrainingLength(["physician", "packer", "nurse"].map(getOccupation));
+  expect(sorted.map(({ id }) => id)).toEqual(["packer", "nurse", "physician"]);
 });

@@ -1,4 +1,4 @@
-import { createLookup } from "../domain/collections";
+import { createLookup, sortByScore } from "../domain/collections";
 import type { EducationRoute, Occupation } from "../domain/content-schemas";
 import routesJson from "./routes.json";
 
@@ -15,4 +15,12 @@ export function getEducationRoute({ educationRouteId, studyField }: Occupation):
     training: fillField(route.training),
     entry: fillField(route.entry),
   };
+}
+
+export function getTrainingYears({ educationRouteId }: Occupation): number {
+  return getRouteById(educationRouteId).totalYears;
+}
+
+export function sortByTrainingLength(occupations: readonly Occupation[]): Occupation[] {
+  return sortByScore(occupations, (occupation) => -getTrainingYears(occupation));
 }

@@ -10,7 +10,7 @@ import type { Level, Scores, TypeCode } from "./vocabulary";
 const STRONG_CORRELATION = 0.608;
 const GOOD_CORRELATION = 0.3;
 /** A type with at most this score, and below every interest type, is a possible mismatch. */
-const LOW_SCORE = 4;
+export const LOW_SCORE = 4;
 const LIKED_ITEMS_PER_TYPE = 2;
 
 export type FitLevel = "strong" | "good" | "partial" | "weak" | "unclear";

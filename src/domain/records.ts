@@ -115,7 +115,7 @@ export type GoalFields = v.InferOutput<typeof GoalFieldsSchema>;
 export type Goal = v.InferOutput<typeof GoalSchema>;
 export type PlanStep = v.InferOutput<typeof PlanStepSchema>;
 export type Plan = v.InferOutput<typeof PlanSchema>;
-type PathChoice = v.InferOutput<typeof PathChoiceSchema>;
+export type PathChoice = v.InferOutput<typeof PathChoiceSchema>;
 export type Draft = v.InferOutput<typeof DraftSchema>;
 
 /** Everything that is stored. Each property is one storage key. */

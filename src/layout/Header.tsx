@@ -7,7 +7,7 @@ import { IconButton } from "../ui/Button";
 import { Column, Row } from "../ui/Flex";
 import { ProgressBar } from "../ui/ProgressBar";
 import { contentColumn } from "../ui/theme";
-import { goBack } from "./navigation";
+import { closeScreen } from "./navigation";
 
 const text = { back: "رجوع" };
 
@@ -49,7 +49,7 @@ export function ProgressHeader({
   );
 }
 
-function HeaderBar({ leading, onBack = goBack, children }: Omit<HeaderProps, "title">) {
+function HeaderBar({ leading, onBack = closeScreen, children }: Omit<HeaderProps, "title">) {
   const insets = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: insets.top }}>

@@ -11,6 +11,7 @@ import { useMotionDuration } from "../ui/motion";
 import { useColors } from "../ui/theme";
 import { FocusedStoreProvider } from "./FocusedStoreProvider";
 import { StorageGate } from "./StorageGate";
+import { ToastTimer } from "./ToastTimer";
 
 const TEXT_SCALES = { normal: 1, large: 1.2 };
 
@@ -46,6 +47,7 @@ export function RootLayout() {
             <StatusBar style="auto" />
             <StorageGate>
               <Navigator />
+              <ToastTimer />
             </StorageGate>
           </View>
         </LocaleProvider>

@@ -2,7 +2,11 @@ import { useIsFocused } from "expo-router";
 import { createContext, memo, use, useState } from "react";
 import type { Context, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScrollToViewContext, useScrollToView } from "../ui/scroll";
@@ -46,7 +50,9 @@ export function Screen({ header, footer, banner, hasList, children }: Props) {
     <TapGuard contentKey={isFocused} style={[styles.fill, { backgroundColor: background }]}>
       {header ?? <View style={{ height: insets.top }} />}
       {hasList ? (
-        <View style={styles.fill}>{children}</View>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {children}
+        </KeyboardAvoidingView>
       ) : (
         <BodyContext value={children}>
           <ScrollingBody footerHeight={footerHeight} />

@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useActions, useAppState } from "../state/hooks";
@@ -7,28 +6,12 @@ import { Icon } from "../ui/Icon";
 import { FADE_IN, useEntranceStyle } from "../ui/motion";
 import { contentColumn, radii, useColors } from "../ui/theme";
 import { Touchable } from "../ui/Touchable";
-import { useAnnouncement } from "../ui/use-announcement";
 
-const TIMEOUT_MS = 4000;
-const TIMEOUT_WITH_ACTION_MS = 8000;
-
-interface Props {
-  /** For a second copy inside a sheet, which covers the screen's own. It announces nothing. */
-  isCopy?: boolean;
-}
-
-export function ToastHost({ isCopy }: Props) {
+export function ToastHost() {
   const toast = useAppState((state) => state.toast);
   const { hideToast } = useActions();
   const colors = useColors();
   const entranceStyle = useEntranceStyle(FADE_IN);
-  useAnnouncement(isCopy ? undefined : toast?.message);
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, toast.action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [toast, hideToast]);
-
   if (!toast) return null;
   const { message, icon, action } = toast;
   return (

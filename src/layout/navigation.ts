@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 
-/** A screen opened by a link has no history, so Back leads to Stage Map. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
-}
-
 export function goToStageMap(): void {
   router.dismissTo("/");
+}
+
+/** A screen opened by a link is alone in the stack, so closing it leads to Stage Map. */
+export function closeScreen(): void {
+  if (router.canDismiss()) router.dismiss();
+  else goToStageMap();
 }

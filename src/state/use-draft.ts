@@ -17,15 +17,14 @@ interface DraftForm<Fields> {
 export function useDraft<Fields extends Record<string, string>>(
   draftId: string,
   savedFields: Fields,
-  initialOverrides?: Partial<Fields>,
+  adjustInitialFields?: (fields: Fields) => Fields,
 ): DraftForm<Fields> {
   const actions = useActions();
   const draftFields = useInitialRecords((records) => findDraftFields(records, draftId));
-  const [fields, setFields] = useState<Fields>({
-    ...savedFields,
-    ...draftFields,
-    ...initialOverrides,
-  });
+  const initialFields = { ...savedFields, ...draftFields };
+  const [fields, setFields] = useState<Fields>(
+    adjustInitialFields?.(initialFields) ?? initialFields,
+  );
   const [isRestored, setIsRestored] = useState(
     draftFields !== undefined && !shallow(draftFields, savedFields),
   );

@@ -42,6 +42,7 @@ export function Sheet({ title, onClose, footer, hasList, children }: Props) {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + spacing.page }]}
         >
           <Animated.View

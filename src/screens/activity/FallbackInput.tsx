@@ -1,5 +1,5 @@
 import { getOccupation } from "../../content/occupations";
-import { getEducationRoute } from "../../content/routes";
+import { getEducationRoute, sortByTrainingLength } from "../../content/routes";
 import { toIds } from "../../domain/answers";
 import type { Occupation } from "../../domain/content-schemas";
 import { useInitialRecords } from "../../state/hooks";
@@ -39,7 +39,7 @@ export function FallbackInput({ question, value, onChange }: InputProps<"fallbac
         .map(({ title, ids }) => (
           <Column key={title} gap={8}>
             <AppText variant="label">{title}</AppText>
-            {ids.map(getOccupation).map((occupation) => (
+            {sortByTrainingLength(ids.map(getOccupation)).map((occupation) => (
               <OptionRow
                 key={occupation.id}
                 role="radio"

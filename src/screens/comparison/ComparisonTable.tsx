@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { getEducationRoute } from "../../content/routes";
+import { getEducationRoute, getTrainingYears } from "../../content/routes";
 import { getEnvironment, getLevel } from "../../content/taxonomy";
 import type { Occupation } from "../../domain/content-schemas";
 import { getFitLevel } from "../../domain/fit";
@@ -27,9 +27,7 @@ const text = {
 /** One card per attribute with a row per occupation, so that any width needs no side scrolling. */
 export function ComparisonTable({ occupations }: { occupations: Occupation[] }) {
   const scores = useRecords((records) => findResult(records)?.scores);
-  const longestYears = Math.max(
-    ...occupations.map((occupation) => getEducationRoute(occupation).totalYears),
-  );
+  const longestYears = Math.max(...occupations.map(getTrainingYears));
   return (
     <>
       <AttributeCard
@@ -51,7 +49,7 @@ export function ComparisonTable({ occupations }: { occupations: Occupation[] }) 
           <>
             <AppText>{getEducationRoute(occupation).duration}</AppText>
             <ProgressBar
-              value={getEducationRoute(occupation).totalYears}
+              value={getTrainingYears(occupation)}
               max={longestYears}
               tint={getOccupationTint(occupation)}
             />

@@ -20,7 +20,7 @@ describe("comparison", () => {
 
   test.each([
     [[], "أقارن قبل أن أقرر"],
-    [[NURSE], "بقيت مهنة واحدة"],
+    [[NURSE], "في المقارنة مهنة واحدة"],
   ])("of %j asks for more occupations", async (names, title) => {
     await openComparison(names);
 

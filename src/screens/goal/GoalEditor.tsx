@@ -14,7 +14,7 @@ import type { Goal } from "../../domain/records";
 import { formatCommaList, formatFraction } from "../../i18n/format";
 import { isBlank } from "../../i18n/normalize";
 import { Header } from "../../layout/Header";
-import { goBack } from "../../layout/navigation";
+import { closeScreen } from "../../layout/navigation";
 import { Screen } from "../../layout/Screen";
 import { useServices } from "../../services/services";
 import { useActions } from "../../state/hooks";
@@ -40,7 +40,7 @@ const text = {
   save: "أحفظ الهدف",
   saved: "حُفظ الهدف",
   savedWithWarning: (parts: SmartPart[]): string =>
-    `حُفظ الهدف، وينقصه: ${formatCommaList(parts.map((part) => SMART_LABELS[part]))}`,
+    `حُفظ الهدف. معايير لم تتحقق بعد: ${formatCommaList(parts.map((part) => SMART_LABELS[part]))}`,
 };
 
 const FIELDS = {
@@ -90,7 +90,7 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
         ? { message: text.savedWithWarning(unmetParts), icon: "triangle-exclamation-point" }
         : { message: text.saved, icon: "circle-check" },
     );
-    goBack();
+    closeScreen();
   }
 
   const renderField = (name: keyof typeof FIELDS, error?: string): ReactElement => (

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { canAddGoal } from "../../domain/goals";
 import { MessageScreen } from "../../layout/MessageScreen";
-import { goBack } from "../../layout/navigation";
+import { closeScreen } from "../../layout/navigation";
 import { useInitialRecords } from "../../state/hooks";
 import { NotFoundScreen } from "../shared/NotFoundScreen";
 import { GOAL_LIMIT_MESSAGE } from "../shared/use-add-goal";
@@ -23,7 +23,7 @@ export function GoalScreen() {
       title={text.limitTitle}
       message={GOAL_LIMIT_MESSAGE}
       actionTitle={text.back}
-      onAction={goBack}
+      onAction={closeScreen}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { getOccupation } from "../../content/occupations";
-import { getEducationRoute } from "../../content/routes";
+import { getEducationRoute, getTrainingYears } from "../../content/routes";
 import { findShorterAlternative } from "../../domain/alternatives";
 import type { Occupation } from "../../domain/content-schemas";
 import { formatList } from "../../i18n/format";
@@ -18,9 +18,6 @@ const text = {
   entry: "في العمل",
   shorter: "مهنة قريبة بتدريب أقصر",
 };
-
-const getTrainingYears = (occupation: Occupation): number =>
-  getEducationRoute(occupation).totalYears;
 
 export function RouteCard({ occupation }: { occupation: Occupation }) {
   const route = getEducationRoute(occupation);

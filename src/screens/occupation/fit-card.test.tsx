@@ -37,7 +37,7 @@ describe("the fit card", () => {
 
     expect(screen.getByText(/لم يجذبني كثيرًا في المقياس: مساعدة الناس/)).toBeOnTheScreen();
     expect(screen.getByText("بيئتها (مختبر أو عيادة) غير التي فضّلتها.")).toBeOnTheScreen();
-    expect(screen.getByText(/^تدريبها أطول/)).toBeOnTheScreen();
+    expect(screen.getByText(/^تحتاج إلى تدريب أطول/)).toBeOnTheScreen();
   });
 
   test("claims no shared type after all Dislike", () => {

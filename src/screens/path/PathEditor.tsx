@@ -2,15 +2,14 @@ import { useState } from "react";
 import { findOccupation, getOccupation } from "../../content/occupations";
 import type { Occupation } from "../../domain/content-schemas";
 import { PATH_DRAFT_ID } from "../../domain/drafts";
-import { isReasonValid } from "../../domain/path-choice";
+import { changeOccupation, isReasonValid } from "../../domain/path-choice";
 import { LIMITS } from "../../domain/records";
 import type { Scores } from "../../domain/vocabulary";
 import { isBlank } from "../../i18n/normalize";
 import { Header } from "../../layout/Header";
-import { goBack } from "../../layout/navigation";
+import { closeScreen } from "../../layout/navigation";
 import { Screen } from "../../layout/Screen";
 import { useActions, useInitialRecords } from "../../state/hooks";
-import { findDraftFields } from "../../state/selectors";
 import { useDraft } from "../../state/use-draft";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
@@ -52,17 +51,11 @@ export function PathEditor({ scores, preselected }: Props) {
     occupationId: existing?.occupationId ?? "",
     reason: existing?.reason ?? "",
   };
-  const draftReason = useInitialRecords(
-    (records) => findDraftFields(records, PATH_DRAFT_ID)?.reason,
-  );
-  // The saved reason is about the saved occupation. Text that is only in a draft is never dropped.
-  const isReasonStale =
-    preselected?.id !== savedFields.occupationId &&
-    (draftReason ?? savedFields.reason) === savedFields.reason;
   const { fields, isRestored, updateFields, deleteDraft, revertFields } = useDraft(
     PATH_DRAFT_ID,
     savedFields,
-    preselected && { occupationId: preselected.id, ...(isReasonStale && { reason: "" }) },
+    (restored) =>
+      preselected ? changeOccupation(restored, preselected.id, savedFields) : restored,
   );
   const [submitCount, setSubmitCount] = useState(0);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -73,13 +66,14 @@ export function PathEditor({ scores, preselected }: Props) {
     if (!occupation || !choosePath(occupation, fields.reason)) return;
     deleteDraft();
     showToast({ message: text.saved, icon: "circle-check" });
-    goBack();
+    closeScreen();
   }
 
   function submitPath(): void {
     if (!occupation || !isReasonValid(fields.reason)) setSubmitCount(submitCount + 1);
     else if (!existing) savePath();
-    else if (existing.occupationId === occupation.id && existing.reason === fields.reason) goBack();
+    else if (existing.occupationId === occupation.id && existing.reason === fields.reason)
+      closeScreen();
     else setIsConfirming(true);
   }
 
@@ -100,7 +94,7 @@ export function PathEditor({ scores, preselected }: Props) {
       <Card>
         <PathFields
           occupation={occupation}
-          onChange={(next) => updateFields({ occupationId: next?.id ?? "" })}
+          onChange={(next) => updateFields(changeOccupation(fields, next?.id ?? "", savedFields))}
         />
         {submitCount > 0 && !occupation && (
           <FieldError message={text.occupationMissing} submitCount={submitCount} />

@@ -20,7 +20,7 @@ interface Props {
   onChange: (occupation: Occupation | undefined) => void;
 }
 
-/** The sector narrows the occupations. Once an occupation is chosen, its own sector is shown. */
+/** A sector that the student picks narrows the occupations. Once an occupation is chosen, its own sector is shown. */
 export function PathFields({ occupation, onChange }: Props) {
   const [sectorFilter, setSectorFilter] = useState<string>();
   const [openSheet, setOpenSheet] = useState<"sector" | "occupation">();
@@ -72,8 +72,12 @@ export function PathFields({ occupation, onChange }: Props) {
         </Sheet>
       )}
       {openSheet === "occupation" && (
-        <Sheet hasList title={sector?.label ?? text.pickOccupation} onClose={closeSheet}>
-          <OccupationPicker sector={sectorId} onPick={pickOccupation} />
+        <Sheet
+          hasList
+          title={sectorFilter ? getSector(sectorFilter).label : text.pickOccupation}
+          onClose={closeSheet}
+        >
+          <OccupationPicker sector={sectorFilter} onPick={pickOccupation} />
         </Sheet>
       )}
     </>

@@ -6,7 +6,7 @@ import type { Plan, PlanStep } from "../../domain/records";
 import { TERMS } from "../../domain/vocabulary";
 import type { Term } from "../../domain/vocabulary";
 import { Header } from "../../layout/Header";
-import { goBack } from "../../layout/navigation";
+import { closeScreen } from "../../layout/navigation";
 import { Screen } from "../../layout/Screen";
 import { STEP_LIMIT_TOAST } from "../../state/actions/plans";
 import { useActions, useRecords } from "../../state/hooks";
@@ -53,7 +53,7 @@ export function PlanEditor({ plan }: { plan: Plan }) {
 
   function removePlan(): void {
     setIsConfirmingRemoval(false);
-    if (deletePlan(plan.id)) goBack();
+    if (deletePlan(plan.id)) closeScreen();
   }
 
   return (
@@ -67,7 +67,7 @@ export function PlanEditor({ plan }: { plan: Plan }) {
           />
         </Header>
       }
-      footer={<Button title={text.done} onPress={goBack} />}
+      footer={<Button title={text.done} onPress={closeScreen} />}
     >
       <OccupationHero
         occupation={occupation}

@@ -7,7 +7,8 @@ import { TERMS } from "../../domain/vocabulary";
 import type { Term } from "../../domain/vocabulary";
 import { isBlank } from "../../i18n/normalize";
 import { ToastHost } from "../../layout/ToastHost";
-import { useActions } from "../../state/hooks";
+import { SAVE_FAILED_TOAST } from "../../state/action-context";
+import { useActions, useAppState } from "../../state/hooks";
 import { useDraft } from "../../state/use-draft";
 import { Button } from "../../ui/Button";
 import { ChoiceGroup } from "../../ui/ChoiceGroup";
@@ -42,6 +43,7 @@ interface Props {
 export function StepSheet({ plan, step, initialTerm, onClose }: Props) {
   const { addStep, updateStep, deleteStep, restoreStep, showToast } = useActions();
   const draft = useDraft(getStepDraftId(plan.id, step?.id), { text: step?.text ?? "" });
+  const hasSaveFailed = useAppState(({ toast }) => toast === SAVE_FAILED_TOAST);
   const [term, setTerm] = useState(initialTerm);
   const [submitCount, setSubmitCount] = useState(0);
   const fields = { text: draft.fields.text, term };
@@ -72,7 +74,8 @@ export function StepSheet({ plan, step, initialTerm, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <ToastHost isCopy />
+          {/* The sheet covers the screen's own toast. */}
+          {hasSaveFailed && <ToastHost />}
           <Row gap={8} align="stretch">
             {step && (
               <Button variant="destructive" title={text.remove} onPress={() => removeStep(step)} />

@@ -8,7 +8,7 @@ import { formatTypeNames } from "../shared/labels";
 const text = {
   tie: ({ types }: Tie): string => `تعادلت درجاتي في ${formatTypeNames(types)}.`,
   excluded: ({ excludedTypes }: Tie): string =>
-    `الرمز يتسع لثلاثة أنماط بترتيب ثابت، فبقي خارجه بالدرجة نفسها: ${formatTypeNames(excludedTypes)}.`,
+    `يتسع الرمز لثلاثة أنماط فقط، فلم يظهر فيه: ${formatTypeNames(excludedTypes)}.`,
   fixedOrder: "الترتيب في الرمز عند التعادل لا يعني أن نمطًا أقوى من غيره.",
   zeroScores: "الحرف الرمادي يكمل الرمز فقط، فلم أحب أيًا من أنشطة نمطه.",
   arbitraryCode: "حين تتقارب الدرجات هكذا، لا يكفي الرمز لوصف ميولي.",

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { findOpenAttempt } from "../../domain/scale";
 import { getInterestTypes, getProfileShape } from "../../domain/scale-interpretation";
 import { Header } from "../../layout/Header";
-import { goBack } from "../../layout/navigation";
+import { closeScreen } from "../../layout/navigation";
 import { Screen } from "../../layout/Screen";
 import { useActions, useRecords } from "../../state/hooks";
 import { findResult } from "../../state/selectors";
@@ -53,7 +53,7 @@ export function ScaleResultScreen() {
           />
         </Header>
       }
-      footer={<Button title={text.continue} onPress={goBack} />}
+      footer={<Button title={text.continue} onPress={closeScreen} />}
     >
       <ResultHeadline scores={scores} />
       {!isClear && <ExperimentsCard />}

@@ -1,4 +1,5 @@
 import { getInclinationType, inclinationTypes } from "../../content/scale";
+import { LOW_SCORE } from "../../domain/fit";
 import { MAX_SCORE } from "../../domain/scale";
 import type { TypeCode } from "../../domain/vocabulary";
 import { isolateText } from "../../i18n/bidi";
@@ -14,6 +15,7 @@ import { getTypeTint } from "../shared/tints";
 
 const text = {
   title: (name: string, code: TypeCode): string => `النمط ${name} (${isolateText(code)})`,
+  lowScore: "درجتي فيه منخفضة، فقد لا يشبهني هذا الوصف إلا قليلًا.",
   environments: "بيئات عمل تناسبه",
   experiment: "أجرّبه هذا الأسبوع",
   experiments: "تجارب أختار منها هذا الأسبوع",
@@ -37,6 +39,11 @@ export function TypeCard({ type, score, showExperiment }: TypeCardProps) {
           {formatFraction(score, MAX_SCORE)}
         </AppText>
       </Row>
+      {score <= LOW_SCORE && (
+        <AppText variant="caption" secondary>
+          {text.lowScore}
+        </AppText>
+      )}
       <AppText>{description}</AppText>
       <LabeledValue label={text.environments}>
         <TagList labels={environments} tint={tint} />

@@ -157,7 +157,7 @@ describe("the result's wording", () => {
   test("a tie names the type that the fixed order left out", async () => {
     await openResult([9, 8, 6, 2, 1, 6]);
 
-    expect(screen.getByText(/الفني والتقليدي\. .*بالدرجة نفسها: التقليدي\.$/)).toBeOnTheScreen();
+    expect(screen.getByText(/الفني والتقليدي\. .*فلم يظهر فيه: التقليدي\.$/)).toBeOnTheScreen();
   });
 
   test.each([

@@ -29,7 +29,7 @@ const text = {
   lowTypes: (interests: string): string => `فيها ما لم يجذبني كثيرًا في المقياس: ${interests}.`,
   weakSkills: (skills: string): string => `تحتاج إلى ما لم أتقنه بعد: ${skills}.`,
   otherEnvironment: (environment: string): string => `بيئتها (${environment}) غير التي فضّلتها.`,
-  longerTraining: "تدريبها أطول من المستوى الذي فكرت فيه.",
+  longerTraining: "تحتاج إلى تدريب أطول مما فكرت فيه.",
   weak: "أنماطها ليست من أعلى أنماطي. يبقى القرار لي، ويفيدني أن أسأل من يعمل فيها قبل أن أقرر.",
   unclear: "درجاتي في المقياس متقاربة، فأعتمد على مهاراتي وعلى تجربة مهام المهنة.",
 };

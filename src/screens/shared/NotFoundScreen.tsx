@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { MessageScreen } from "../../layout/MessageScreen";
-import { goBack, goToStageMap } from "../../layout/navigation";
+import { closeScreen, goToStageMap } from "../../layout/navigation";
 import { useRecords } from "../../state/hooks";
 
 const text = {
@@ -21,7 +21,7 @@ export function NotFoundScreen() {
       message={text.message}
       actionTitle={text.action}
       onAction={hasProfile ? goToStageMap : goToWelcome}
-      onBack={hasProfile ? goBack : goToWelcome}
+      onBack={hasProfile ? closeScreen : goToWelcome}
     />
   );
 }

@@ -2,7 +2,7 @@ import { createTestServices, readRecords } from "../../../test/services";
 import { storeAnswers } from "../../../test/student";
 import { ACTIVITY_IDS } from "../../content/activity-ids";
 import { getActivity, stages } from "../../content/stages";
-import { getStageHeadline } from "./headlines";
+import { getResultHeadline, getStageHeadline } from "./headlines";
 
 function getHeadlineForAnswers(stageNumber, answers) {
   const services = createTestServices("completed");
@@ -66,7 +66,7 @@ test.each([
 
 test.each([
   [["math", "writing"], "من أقوى مهاراتي: الحساب، الكتابة"],
-  [[], "مهاراتي في بدايتها، وتنمو بالتدريب"],
+  [[], "لم تبرز لي مهارة بعد، والتدريب يكشفها"],
 ])("stage 6 with the strengths %j", (topIds, expected) => {
   const answers = {
     ...createRatings(ACTIVITY_IDS.abilities, topIds),
@@ -89,7 +89,7 @@ test.each([
   [8, "completed", "عندي هدف أسعى إليه"],
   [8, "maximum", "5 أهداف أسعى إليها"],
   [9, "started", "لم أضع خطوات لخطتي بعد"],
-  [9, "completed", "أعرف طريقي إلى تركيب الطاقة الشمسية"],
+  [9, "completed", "بدأت خطتي نحو تركيب الطاقة الشمسية"],
   [10, "started", "لم أختر مساري بعد"],
   [10, "completed", "اخترت تركيب الطاقة الشمسية"],
 ])("stage %i with the %s seed", (stageNumber, seedName, expected) => {
@@ -107,4 +107,14 @@ test.each(stages.map(({ number }) => number))("stage %i without answers", (stage
   const records = readRecords(createTestServices("started"));
 
   expect(getStageHeadline(stageNumber, records)).toMatch(/^[\p{Script=Arabic}\p{M}، ]+$/u);
+});
+
+test("the result names all three types that tie for first", () => {
+  expect(getResultHeadline({ R: 8, I: 8, A: 2, S: 8, E: 1, C: 0 })).toBe(
+    "أميل إلى العمل بيديّ وفهم الأشياء ومساعدة الناس",
+  );
+});
+
+test("the result names no type when four tie for first", () => {
+  expect(getResultHeadline({ R: 10, I: 10, A: 9, S: 8, E: 10, C: 10 })).toMatch(/^ميولي متعددة/);
 });

@@ -4,7 +4,7 @@ import { getInclinationType } from "../../content/scale";
 import { findStrengths, findTopRated } from "../../domain/findings";
 import { findNextStep } from "../../domain/plans";
 import type { Records } from "../../domain/records";
-import { getInterestTypes, getProfileShape } from "../../domain/scale-interpretation";
+import { findTies, getInterestTypes, getProfileShape } from "../../domain/scale-interpretation";
 import type { Scores } from "../../domain/vocabulary";
 import { formatCommaList, formatList } from "../../i18n/format";
 import { formatCount } from "../../i18n/plural";
@@ -39,8 +39,13 @@ function formatFirstLabels(items: readonly { label: string }[]): string {
 
 export function getResultHeadline(scores: Scores): string {
   if (getProfileShape(scores) !== "clear") return "لم يظهر لي ميل واضح بعد";
+  const leadingCount =
+    findTies(scores).find(({ score }) => score === Math.max(...Object.values(scores)))?.types
+      .length ?? 1;
+  // Naming only some of the types that tie for first would favour them by the fixed order alone.
+  if (leadingCount > MAX_NAMED_ITEMS) return "ميولي متعددة، ولا يتقدم فيها نمط واحد";
   const interests = getInterestTypes(scores)
-    .slice(0, 2)
+    .slice(0, Math.max(2, leadingCount))
     .map((type) => getInclinationType(type).interest);
   return `أميل إلى ${formatList(interests)}`;
 }
@@ -81,7 +86,7 @@ function getSkillsHeadline({ answers }: Records): string {
   const strengths = findStrengths(getSkillRatings(answers));
   return strengths.length > 0
     ? `من أقوى مهاراتي: ${formatCommaList(getLabels(strengths.slice(0, MAX_NAMED_ITEMS)))}`
-    : "مهاراتي في بدايتها، وتنمو بالتدريب";
+    : "لم تبرز لي مهارة بعد، والتدريب يكشفها";
 }
 
 function getFactorsHeadline({ answers }: Records): string {
@@ -99,7 +104,7 @@ function getPlanHeadline(records: Records): string {
   const plan = findMainPlan(records);
   if (!plan) return "لم أضع خطوات لخطتي بعد";
   const { name } = getOccupation(plan.occupationId);
-  return findNextStep(plan) ? `أعرف طريقي إلى ${name}` : `أنجزت خطتي نحو ${name}`;
+  return findNextStep(plan) ? `بدأت خطتي نحو ${name}` : `أنجزت خطتي نحو ${name}`;
 }
 
 function getPathHeadline({ pathChoice }: Records): string {

@@ -17,6 +17,7 @@ const text = {
   nextStep: "خطوتي التالية",
   noSteps: "أضع خطة لهذه المهنة، وأبدأ بخطوة صغيرة.",
   allDone: "أنجزت كل خطواتي، وأضيف خطوة جديدة.",
+  createPlan: "أضع خطتي",
   openPlan: "إلى خطتي",
 };
 
@@ -36,7 +37,10 @@ export function ChosenPath() {
       <Divider />
       <OccupationLink occupation={getOccupation(pathChoice.occupationId)} description={text.path} />
       <Notice icon="footprints" title={text.nextStep} message={getNextStepText(plan)} />
-      <Button title={text.openPlan} onPress={() => openPlan(pathChoice.occupationId)} />
+      <Button
+        title={plan ? text.openPlan : text.createPlan}
+        onPress={() => openPlan(pathChoice.occupationId)}
+      />
     </>
   );
 }

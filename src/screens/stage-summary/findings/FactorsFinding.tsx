@@ -1,6 +1,6 @@
 import { ACTIVITY_IDS } from "../../../content/activity-ids";
 import { getOccupation } from "../../../content/occupations";
-import { getEducationRoute } from "../../../content/routes";
+import { getEducationRoute, sortByTrainingLength } from "../../../content/routes";
 import type { Occupation } from "../../../domain/content-schemas";
 import { findTopRated } from "../../../domain/findings";
 import { formatFacts } from "../../../i18n/format";
@@ -36,7 +36,7 @@ export function FactorsFinding({ headline, records }: FindingProps) {
       ))}
       {anchor && (
         <Card title={text.alternatives(anchor)}>
-          {anchor.alternativeIds.map(getOccupation).map((occupation) => (
+          {sortByTrainingLength(anchor.alternativeIds.map(getOccupation)).map((occupation) => (
             <OccupationLink
               key={occupation.id}
               occupation={occupation}

@@ -7,7 +7,7 @@ import { RatingBars } from "./RatingBars";
 
 const text = {
   balancedTitle: "أبحث عن التوازن",
-  balancedAdvice: "لا حاجة تتقدم على غيرها عندي، فأسأل عن كل مهنة: ماذا تلبي من حاجاتي، وماذا تترك؟",
+  balancedAdvice: "حاجاتي متساوية في أهميتها، فأسأل عن كل مهنة: ماذا تلبي من حاجاتي، وماذا تترك؟",
 };
 
 export function NeedsFinding({ headline, records }: FindingProps) {
