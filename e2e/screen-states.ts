@@ -211,7 +211,12 @@ export const SCREEN_STATES: ScreenState[] = [
   createState("path-missing", "/path?seed=stage-10", tapButton("أحفظ مساري")),
   createState("path-sector", "/path?seed=stage-10", tapButton(/^القطاع:/)),
   createState("path-chosen", "/path?seed=completed"),
-  createState("path-replace", "/path?seed=completed&occupationId=nurse", tapButton("أحفظ مساري")),
+  createState(
+    "path-replace",
+    "/path?seed=completed&occupationId=nurse",
+    typeText("لماذا اخترتها؟", "أحب العناية بالناس"),
+    tapButton("أحفظ مساري"),
+  ),
   createState("portfolio-empty", "/portfolio?seed=started"),
   createState("portfolio", "/portfolio?seed=completed"),
   createState("portfolio-maximum", "/portfolio?seed=maximum", tapButton("إضافة: أهدافي")),

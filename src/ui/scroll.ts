@@ -4,7 +4,7 @@ import type { ScrollView, View } from "react-native";
 import { useMotionDuration } from "./motion";
 
 /** Keeps the label above an error message visible too. */
-const SCROLL_MARGIN = 72;
+const SCROLL_MARGIN = 96;
 
 /** Scrolls the enclosing screen or sheet until `view` is visible. */
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
