@@ -1,5 +1,6 @@
-import { View } from "react-native";
-import { icons } from "../icons/icons";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { getIconPath } from "../icons/icon-path";
 import type { IconName } from "../icons/icons";
 import { useColors } from "./theme";
 import type { TintName } from "./theme";
@@ -12,14 +13,17 @@ interface IconProps {
 }
 
 export function Icon({ name, color, size = 20, filled }: IconProps) {
-  const LucideIcon = icons[name];
   return (
-    <LucideIcon
-      color={color}
-      size={size}
-      fill={filled ? color : "none"}
-      style={{ flexShrink: 0 }}
-    />
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
+      <Path
+        d={getIconPath(name)}
+        fill={filled ? color : "none"}
+        stroke={color}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
 }
 
@@ -35,16 +39,22 @@ export function IconTile({ name, tint = "primary", size = 48, onTint }: IconTile
   const { tints, surface } = useColors();
   return (
     <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size * 0.3,
-        alignItems: "center",
-        justifyContent: "center",
-        backgroundColor: onTint ? surface : tints[tint].container,
-      }}
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: size * 0.3,
+          backgroundColor: onTint ? surface : tints[tint].container,
+        },
+      ]}
     >
       <Icon name={name} color={tints[tint].text} size={Math.round(size / 2)} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+  tile: { alignItems: "center", justifyContent: "center" },
+});
