@@ -1,51 +1,13 @@
 import { isBlank, normalizeText } from "../i18n/normalize";
 import { sortByScore } from "./collections";
 import type { Occupation } from "./content-schemas";
+import { extendSearchIndex } from "./search-index";
+import type { IndexEntry } from "./search-index";
 import { computeSimilarity, extractTerms, TYPO_SIMILARITY } from "./search-terms";
 import type { SearchTerm } from "./search-terms";
 
-/** The searchable fields, with the weight of a match in each. */
-const FIELDS: { weight: number; getPhrases: (occupation: Occupation) => string[] }[] = [
-  { weight: 10, getPhrases: ({ name, jobTitles }) => [name, ...jobTitles] },
-  { weight: 9, getPhrases: ({ searchTerms }) => searchTerms },
-  { weight: 3, getPhrases: ({ studyField }) => [studyField] },
-  { weight: 2, getPhrases: ({ tasks, description }) => [...tasks, description] },
-];
-
 /** An occupation that lacks a word is still listed if it scores this close to the best match. */
 const NEAR_MATCH_RATIO = 0.8;
-
-interface IndexEntry {
-  term: SearchTerm;
-  weights: Map<Occupation, number>;
-}
-
-function buildIndex(occupations: readonly Occupation[]): IndexEntry[] {
-  const entries = new Map<string, IndexEntry>();
-  for (const occupation of occupations) {
-    for (const field of FIELDS) {
-      for (const phrase of field.getPhrases(occupation)) {
-        const terms = extractTerms(phrase);
-        // A word counts for more in a short phrase: «طبيب» ranks above «طبيب أسنان».
-        const weight = field.weight * (1 + 1 / terms.length);
-        for (const term of terms) {
-          const entry = entries.get(term.word) ?? { term, weights: new Map<Occupation, number>() };
-          entry.weights.set(occupation, Math.max(weight, entry.weights.get(occupation) ?? 0));
-          entries.set(term.word, entry);
-        }
-      }
-    }
-  }
-  return [...entries.values()];
-}
-
-const indexCache = new WeakMap<readonly Occupation[], IndexEntry[]>();
-
-function getIndex(occupations: readonly Occupation[]): IndexEntry[] {
-  const index = indexCache.get(occupations) ?? buildIndex(occupations);
-  indexCache.set(occupations, index);
-  return index;
-}
 
 /** Each occupation's best score for one typed term. Typos count only when nothing else matches. */
 function scoreTerm(index: IndexEntry[], typed: SearchTerm): Map<Occupation, number> {
@@ -69,7 +31,7 @@ export function searchOccupations(occupations: readonly Occupation[], query: str
     // A stop word such as «ال» is usually the start of a longer query.
     return isBlank(query) || /[ء-ي]/.test(normalizeText(query)) ? [...occupations] : [];
   }
-  const index = getIndex(occupations);
+  const index = [...extendSearchIndex(occupations, occupations.length).entriesByWord.values()];
   const termScores = terms.map((term) => scoreTerm(index, term));
   const results = occupations.map((occupation) => {
     const scores = termScores.flatMap(

@@ -11,9 +11,10 @@ interface Props {
   placeholder?: string;
   value: string;
   onChangeText: (value: string) => void;
+  onFocus: () => void;
 }
 
-export function SearchField({ label, placeholder = label, value, onChangeText }: Props) {
+export function SearchField({ label, placeholder = label, value, onChangeText, onFocus }: Props) {
   const colors = useColors();
   return (
     <View>
@@ -23,6 +24,7 @@ export function SearchField({ label, placeholder = label, value, onChangeText }:
         placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         enterKeyHint="search"
         autoCorrect={false}
         style={styles.input}

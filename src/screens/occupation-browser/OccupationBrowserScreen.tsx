@@ -10,6 +10,7 @@ import { IconButton } from "../../ui/Button";
 import { Column, Row } from "../../ui/Flex";
 import { SearchField } from "../../ui/SearchField";
 import { contentColumn } from "../../ui/theme";
+import { prepareSearch } from "../shared/prepare-search";
 import { createBrowserState, EMPTY_BROWSER_STATE, shouldShowSectorTiles } from "./browser-state";
 import type { BrowserParams, BrowserState } from "./browser-state";
 import { BrowserResults } from "./BrowserResults";
@@ -65,6 +66,7 @@ export function OccupationBrowserScreen() {
               label={text.search}
               value={state.query}
               onChangeText={(query) => updateState({ query })}
+              onFocus={prepareSearch}
             />
           </Column>
           <IconButton

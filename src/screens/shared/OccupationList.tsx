@@ -30,7 +30,8 @@ export function OccupationList({
     <FlatList
       ref={listRef}
       data={occupations}
-      keyExtractor={({ id }) => id}
+      // Rows hold no state, so a new query updates the mounted rows instead of replacing them.
+      keyExtractor={(_occupation, index) => String(index)}
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

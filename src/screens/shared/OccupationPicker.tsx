@@ -15,6 +15,7 @@ import { contentColumn, spacing } from "../../ui/theme";
 import { formatOccupationFacts } from "./labels";
 import { OccupationList } from "./OccupationList";
 import { OccupationLink } from "./OccupationRow";
+import { prepareSearch } from "./prepare-search";
 
 const text = {
   search: "البحث عن مهنة",
@@ -56,7 +57,12 @@ export function OccupationPicker({ sector, excludedIds = [], onPick }: Props) {
   return (
     <>
       <View style={[contentColumn, styles.search]}>
-        <SearchField label={text.search} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={text.search}
+          value={query}
+          onChangeText={setQuery}
+          onFocus={prepareSearch}
+        />
       </View>
       <OccupationList
         scrollResetKey={deferredQuery}
