@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { NativeDriverContext } from "../../src/ui/motion";
 
 // The transform makes the body the containing block of fixed elements, which keeps sheets inside it.
 const PAGE_STYLE = `
@@ -18,13 +19,13 @@ export function setUpDocument(): void {
   document.head.append(Object.assign(document.createElement("style"), { textContent: PAGE_STYLE }));
 }
 
-/** react-native-web takes its layout direction from these props, which React Native's types lack. */
-const WEB_PROPS = { dir: "rtl", lang: "ar" };
+/** react-native-web takes its layout direction from this prop, which React Native's types lack. */
+const WEB_PROPS = { dir: "rtl" };
 
 export function PreviewFrame({ children }: { children: ReactNode }) {
   return (
     <View {...WEB_PROPS} style={{ flex: 1 }}>
-      {children}
+      <NativeDriverContext value={false}>{children}</NativeDriverContext>
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function ProgressHeader({
   return (
     <HeaderBar>
       <Column fill>
-        <ProgressBar label={label} value={value} max={max} animateEntrance={false} />
+        <ProgressBar label={label} value={value} max={max} animated={false} />
       </Column>
       <AppText variant="caption" secondary>
         {formatFraction(value, max)}

@@ -2,18 +2,15 @@ import { LocaleProvider, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { View } from "react-native";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useServices } from "../services/services";
 import { createApp } from "../state/create-app";
 import { AppContext, useRecords } from "../state/hooks";
-import { TextScaleContext } from "../ui/AppText";
 import { useMotionDuration } from "../ui/motion";
 import { useColors } from "../ui/theme";
+import { typographies, TypographyContext } from "../ui/typography";
 import { FocusedStoreProvider } from "./FocusedStoreProvider";
 import { StorageGate } from "./StorageGate";
 import { ToastTimer } from "./ToastTimer";
-
-const TEXT_SCALES = { normal: 1, large: 1.2 };
 
 /** Every route but Welcome. Reset removes them from the history along with the profile. */
 const PROFILE_ROUTES = [
@@ -41,17 +38,15 @@ export function RootLayout() {
   const { background } = useColors();
   return (
     <AppContext value={app}>
-      <KeyboardProvider>
-        <LocaleProvider direction="rtl">
-          <View style={{ flex: 1, direction: "rtl", backgroundColor: background }}>
-            <StatusBar style="auto" />
-            <StorageGate>
-              <Navigator />
-              <ToastTimer />
-            </StorageGate>
-          </View>
-        </LocaleProvider>
-      </KeyboardProvider>
+      <LocaleProvider direction="rtl">
+        <View style={{ flex: 1, direction: "rtl", backgroundColor: background }}>
+          <StatusBar style="auto" />
+          <StorageGate>
+            <Navigator />
+            <ToastTimer />
+          </StorageGate>
+        </View>
+      </LocaleProvider>
     </AppContext>
   );
 }
@@ -62,7 +57,7 @@ function Navigator() {
   const { background } = useColors();
   const animationDuration = useMotionDuration();
   return (
-    <TextScaleContext value={TEXT_SCALES[textSize]}>
+    <TypographyContext value={typographies[textSize]}>
       <Stack
         screenLayout={({ children }) => <FocusedStoreProvider>{children}</FocusedStoreProvider>}
         screenOptions={{
@@ -81,6 +76,6 @@ function Navigator() {
           <Stack.Screen name="welcome" />
         </Stack.Protected>
       </Stack>
-    </TextScaleContext>
+    </TypographyContext>
   );
 }

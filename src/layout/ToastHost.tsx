@@ -1,22 +1,22 @@
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
 import { useActions, useAppState } from "../state/hooks";
 import { AppText } from "../ui/AppText";
+import { Entrance } from "../ui/Entrance";
 import { Icon } from "../ui/Icon";
-import { FADE_IN, useEntranceStyle } from "../ui/motion";
 import { contentColumn, radii, useColors } from "../ui/theme";
 import { Touchable } from "../ui/Touchable";
+
+const FADE_IN = { opacity: 0, translateY: 12 };
 
 export function ToastHost() {
   const toast = useAppState((state) => state.toast);
   const { hideToast } = useActions();
   const colors = useColors();
-  const entranceStyle = useEntranceStyle(FADE_IN);
   if (!toast) return null;
   const { message, icon, action } = toast;
   return (
     <View style={contentColumn}>
-      <Animated.View style={[styles.toast, { backgroundColor: colors.text }, entranceStyle]}>
+      <Entrance from={FADE_IN} style={[styles.toast, { backgroundColor: colors.text }]}>
         <Icon name={icon} color={colors.background} />
         <AppText
           role="alert"
@@ -40,7 +40,7 @@ export function ToastHost() {
             </AppText>
           </Touchable>
         )}
-      </Animated.View>
+      </Entrance>
     </View>
   );
 }

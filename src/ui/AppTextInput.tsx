@@ -1,8 +1,8 @@
 // oxlint-disable-next-line no-restricted-imports -- This is the wrapper.
 import { StyleSheet, TextInput } from "react-native";
 import type { TextInputProps } from "react-native";
-import { useFont } from "./AppText";
 import { radii, useColors } from "./theme";
+import { useTypography } from "./typography";
 
 interface Props extends TextInputProps {
   label: string;
@@ -11,12 +11,15 @@ interface Props extends TextInputProps {
 
 export function AppTextInput({ label, invalid, multiline, style, ...inputProps }: Props) {
   const colors = useColors();
-  const { maxFontSizeMultiplier, lineHeight, ...font } = useFont("body");
+  const { variants, maxFontSizeMultiplier } = useTypography();
+  const { lineHeight, ...font } = variants.body;
   return (
     <TextInput
       aria-label={label}
       accessibilityLanguage="ar"
       multiline={multiline}
+      // iOS keeps the caret above the keyboard only in a field that grows instead of scrolling.
+      scrollEnabled={false}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       placeholderTextColor={colors.textSecondary}
       // Autofill services can copy a field's text off the device.

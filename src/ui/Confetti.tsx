@@ -1,17 +1,15 @@
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
-import { useEntranceStyle } from "./motion";
+import { Entrance } from "./Entrance";
 import { getHue, useColors } from "./theme";
 
 const PIECE_COUNT = 12;
-const BURST = { from: { opacity: 0, transform: [{ scale: 0.3 }, { rotate: "-40deg" }] } };
+const BURST = { opacity: 0, scale: 0.3, rotation: -40 };
 
 /** A ring of colored pieces that bursts from the center of its parent. */
 export function Confetti({ radius }: { radius: number }) {
   const { tints } = useColors();
-  const entranceStyle = useEntranceStyle(BURST);
   return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.ring, entranceStyle]}>
+    <Entrance aria-hidden from={BURST} style={[StyleSheet.absoluteFill, styles.ring]}>
       {Array.from({ length: PIECE_COUNT }, (_, index) => (
         <View
           key={index}
@@ -25,7 +23,7 @@ export function Confetti({ radius }: { radius: number }) {
           ]}
         />
       ))}
-    </Animated.View>
+    </Entrance>
   );
 }
 

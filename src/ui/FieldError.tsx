@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { AppText } from "./AppText";
 import { Row } from "./Flex";
 import { Icon } from "./Icon";
-import { ScrollToViewContext } from "./scroll";
+import { ScrollToViewContext } from "./ScrollArea";
 import { useColors } from "./theme";
 import { useAnnouncement } from "./use-announcement";
 

@@ -1,10 +1,11 @@
 import { View } from "react-native";
 import type { IconName } from "../icons/icons";
-import { AppText, useFont } from "./AppText";
+import { AppText } from "./AppText";
 import { Column, Row } from "./Flex";
 import { Icon, IconTile } from "./Icon";
 import { useColors } from "./theme";
 import type { TintName } from "./theme";
+import { useTypography } from "./typography";
 
 interface IconLineProps {
   icon: IconName;
@@ -15,7 +16,7 @@ interface IconLineProps {
 /** A list item whose bullet is an icon, aligned with its first line. */
 export function IconLine({ icon, tint = "primary", children }: IconLineProps) {
   const color = useColors().tints[tint].solid;
-  const { lineHeight } = useFont("body");
+  const { lineHeight } = useTypography().variants.body;
   return (
     <Row gap={10} align="flex-start">
       <View style={{ height: lineHeight, justifyContent: "center" }}>

@@ -1,10 +1,11 @@
 import { StyleSheet } from "react-native";
 import type { IconName } from "../icons/icons";
-import { AppText, useFont } from "./AppText";
+import { AppText } from "./AppText";
 import { Column, Row } from "./Flex";
 import { Icon } from "./Icon";
 import { radii, spacing, useColors } from "./theme";
 import type { TintName } from "./theme";
+import { useTypography } from "./typography";
 import { useAnnouncement } from "./use-announcement";
 
 interface Props {
@@ -18,7 +19,7 @@ interface Props {
 
 export function Notice({ icon = "lightbulb", tint = "primary", title, message, announced }: Props) {
   const { container, text } = useColors().tints[tint];
-  const { lineHeight } = useFont("body");
+  const { lineHeight } = useTypography().variants.body;
   useAnnouncement(announced ? [title, message].filter(Boolean).join(". ") : undefined);
   return (
     <Row gap={10} align="flex-start" style={[styles.notice, { backgroundColor: container }]}>

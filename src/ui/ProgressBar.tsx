@@ -1,12 +1,9 @@
-import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
+import type { ReactNode } from "react";
+import { Animated, StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { useEntranceStyle, useMotionDuration } from "./motion";
+import { useAnimatedNumber } from "./motion";
 import { useColors } from "./theme";
 import type { TintName } from "./theme";
-
-// Transforms are not mirrored under RTL: a positive translateX hides the fill past the right edge.
-const GROW = { from: { transform: [{ translateX: "100%" as const }] } };
 
 interface Props {
   value: number;
@@ -17,7 +14,7 @@ interface Props {
   height?: number;
   /** Draws the track in the surface color, for a bar on a tinted card. */
   onTint?: boolean;
-  animateEntrance?: boolean;
+  animated?: boolean;
 }
 
 export function ProgressBar({
@@ -27,12 +24,11 @@ export function ProgressBar({
   tint = "primary",
   height = 8,
   onTint,
-  animateEntrance = true,
+  animated = true,
 }: Props) {
   const colors = useColors();
-  const entranceStyle = useEntranceStyle(GROW);
-  const transitionDuration = useMotionDuration();
-  const hiddenPercent = 100 - (100 * value) / max;
+  const percent = (100 * value) / max;
+  const Fill = animated ? AnimatedFill : StaticFill;
   const accessibilityProps = label
     ? ({
         accessible: true,
@@ -55,22 +51,41 @@ export function ProgressBar({
         },
       ]}
     >
-      <Animated.View
-        style={[
-          {
-            transform: [{ translateX: `${hiddenPercent}%` }],
-            transitionProperty: "transform",
-            transitionDuration,
-          },
-          animateEntrance && entranceStyle,
-        ]}
-      >
-        <Svg width="100%" height={height}>
-          <Rect width="100%" height={height} rx={height / 2} fill={colors.tints[tint].solid} />
-        </Svg>
-      </Animated.View>
+      {value > 0 && (
+        <Fill percent={percent}>
+          <Svg width="100%" height={height}>
+            <Rect width="100%" height={height} rx={height / 2} fill={colors.tints[tint].solid} />
+          </Svg>
+        </Fill>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ track: { alignSelf: "stretch", overflow: "hidden" } });
+interface FillProps {
+  percent: number;
+  children: ReactNode;
+}
+
+function StaticFill({ percent, children }: FillProps) {
+  return <View style={{ width: `${percent}%` }}>{children}</View>;
+}
+
+/** The native driver cannot animate a width, so the fill has its final width and is scaled. */
+function AnimatedFill({ percent, children }: FillProps) {
+  const scaleX = useAnimatedNumber(0, percent).interpolate({
+    inputRange: [0, percent],
+    outputRange: [0, 1],
+  });
+  return (
+    <Animated.View style={[styles.animatedFill, { width: `${percent}%`, transform: [{ scaleX }] }]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { alignSelf: "stretch", overflow: "hidden" },
+  // Transforms are not mirrored under RTL.
+  animatedFill: { transformOrigin: "right" },
+});

@@ -1,19 +1,18 @@
 import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated from "react-native-reanimated";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Heading } from "./AppText";
 import { IconButton } from "./Button";
+import { Entrance } from "./Entrance";
 import { Column, Row } from "./Flex";
-import { useEntranceStyle } from "./motion";
-import { ScrollToViewContext, useScrollToView } from "./scroll";
+import { KeyboardArea } from "./KeyboardArea";
+import { ScrollArea } from "./ScrollArea";
 import { TapGuard, useTapGuardOnClose } from "./TapGuard";
 import { MAX_CONTENT_WIDTH, radii, spacing, useColors } from "./theme";
 
 const text = { close: "إغلاق" };
 
-const SLIDE_IN = { from: { transform: [{ translateY: 320 }] } };
+const SLIDE_IN = { translateY: 320 };
 
 interface Props {
   title: string;
@@ -28,7 +27,6 @@ interface Props {
 export function Sheet({ title, onClose, footer, hasList, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const entranceStyle = useEntranceStyle(SLIDE_IN);
   useTapGuardOnClose();
   return (
     <Modal
@@ -40,12 +38,9 @@ export function Sheet({ title, onClose, footer, hasList, children }: Props) {
     >
       <TapGuard style={{ flex: 1, direction: "rtl", backgroundColor: colors.backdrop }}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={[styles.container, { paddingTop: insets.top + spacing.page }]}
-        >
-          <Animated.View
+        <KeyboardArea style={[styles.container, { paddingTop: insets.top + spacing.page }]}>
+          <Entrance
+            from={SLIDE_IN}
             style={[
               styles.sheet,
               hasList && styles.fullHeight,
@@ -53,7 +48,6 @@ export function Sheet({ title, onClose, footer, hasList, children }: Props) {
                 backgroundColor: hasList ? colors.background : colors.surface,
                 paddingBottom: insets.bottom,
               },
-              entranceStyle,
             ]}
           >
             <Row style={styles.header}>
@@ -63,33 +57,22 @@ export function Sheet({ title, onClose, footer, hasList, children }: Props) {
             {hasList ? (
               <View style={styles.fullHeight}>{children}</View>
             ) : (
-              <ScrollingBody>{children}</ScrollingBody>
+              <ScrollArea contentStyle={styles.body}>{children}</ScrollArea>
             )}
             {footer && (
               <Column gap={8} style={styles.footer}>
                 {footer}
               </Column>
             )}
-          </Animated.View>
-        </KeyboardAvoidingView>
+          </Entrance>
+        </KeyboardArea>
       </TapGuard>
     </Modal>
   );
 }
 
-function ScrollingBody({ children }: { children: ReactNode }) {
-  const { scrollRef, contentRef, scrollToView } = useScrollToView<ScrollView>();
-  return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-      <View ref={contentRef} style={styles.body}>
-        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
-      </View>
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  container: { justifyContent: "flex-end", pointerEvents: "box-none" },
   sheet: {
     flexShrink: 1,
     width: "100%",

@@ -36,7 +36,6 @@ export function ResponseButtons({ value, onRespond }: Props) {
 const styles = StyleSheet.create({
   button: {
     flex: 1,
-
     gap: 2,
     paddingTop: 16,
     paddingBottom: 10,

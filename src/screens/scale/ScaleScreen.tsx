@@ -57,7 +57,7 @@ function Questionnaire({ responses }: { responses: ScaleAttempt["responses"] }) 
       header={<ProgressHeader label={text.progress} value={item.order} max={scaleItems.length} />}
       footer={
         <>
-          <TapGuard key={item.id}>
+          <TapGuard contentKey={item.id}>
             <ResponseButtons
               value={unsavedResponse ?? responses[item.id]}
               onRespond={saveResponse}

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
 import { stages } from "../../content/stages";
 import type { Stage } from "../../domain/content-schemas";
 import { AppText, Heading } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
 import { Confetti } from "../../ui/Confetti";
+import { Entrance } from "../../ui/Entrance";
 import { Column, Row } from "../../ui/Flex";
 import { IconTile } from "../../ui/Icon";
 import { StateIllustration } from "../../ui/illustrations/StateIllustration";
-import { useEntranceStyle } from "../../ui/motion";
 import { useColors } from "../../ui/theme";
 import { getStageTint } from "../shared/tints";
 
@@ -19,7 +18,7 @@ const text = {
   finalMessage: "عرفت نفسي أكثر، واخترت مساري. كل ما أنجزته محفوظ في ملفي.",
 };
 
-const POP_IN = { from: { opacity: 0, transform: [{ scale: 0.6 }] } };
+const POP_IN = { opacity: 0, scale: 0.6 };
 
 export function CompletionBanner({ stage, isNew }: { stage: Stage; isNew: boolean }) {
   const tint = getStageTint(stage.number);
@@ -45,12 +44,11 @@ export function CompletionBanner({ stage, isNew }: { stage: Stage; isNew: boolea
 }
 
 function FinalCelebration() {
-  const entranceStyle = useEntranceStyle(POP_IN);
   return (
     <Card style={styles.final}>
-      <Animated.View style={entranceStyle}>
+      <Entrance from={POP_IN}>
         <StateIllustration name="celebration" />
-      </Animated.View>
+      </Entrance>
       <Heading variant="title" centered>
         {text.finalTitle}
       </Heading>
