@@ -31,7 +31,7 @@ const text = {
 };
 
 export function PlanEditor({ plan }: { plan: Plan }) {
-  const { addStep, updateStep, deletePlan, showToast } = useActions();
+  const { deletePlan, showToast } = useActions();
   const grade = useRecords(({ profile }) => profile?.grade);
   const [editing, setEditing] = useState<{ term: Term; step?: PlanStep }>();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -84,12 +84,11 @@ export function PlanEditor({ plan }: { plan: Plan }) {
         {TERMS.map((term) => (
           <TermCard
             key={term}
+            planId={plan.id}
             term={term}
             steps={getTermSteps(plan, term)}
             suggestions={suggestions.filter((suggestion) => suggestion.term === term)}
-            onToggleStep={(step) => updateStep(plan.id, { ...step, done: !step.done })}
             onEditStep={(step) => setEditing({ term, step })}
-            onAddSuggestion={(suggestion) => addStep(plan.id, suggestion)}
             onWriteStep={() => writeStep(term)}
           />
         ))}

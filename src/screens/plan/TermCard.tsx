@@ -3,18 +3,16 @@ import { countDoneSteps } from "../../domain/plans";
 import type { StepFields } from "../../domain/plans";
 import type { PlanStep } from "../../domain/records";
 import type { Term } from "../../domain/vocabulary";
-import { isolateText } from "../../i18n/bidi";
 import { formatFraction } from "../../i18n/format";
+import { useActions } from "../../state/hooks";
 import { AppText, Heading } from "../../ui/AppText";
-import { Button, IconButton } from "../../ui/Button";
+import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Column, Row } from "../../ui/Flex";
-import { Icon } from "../../ui/Icon";
 import { Tag } from "../../ui/Tag";
 import { TapGuard } from "../../ui/TapGuard";
-import { radii, useColors } from "../../ui/theme";
-import { Touchable } from "../../ui/Touchable";
 import { TERM_LABELS } from "../shared/labels";
+import { StepRow, SuggestionRow } from "./StepRows";
 
 const TERM_PERIODS: Record<Term, string> = {
   short: "هذه السنة الدراسية",
@@ -23,32 +21,21 @@ const TERM_PERIODS: Record<Term, string> = {
 };
 
 const text = {
-  edit: (step: PlanStep): string => `تعديل الخطوة: ${step.text}`,
   suggestions: "خطوات مقترحة",
-  addSuggestion: (suggestion: StepFields): string => `إضافة: ${suggestion.text}`,
   write: "أكتب خطوة",
 };
 
 interface Props {
+  planId: string;
   term: Term;
   steps: PlanStep[];
   suggestions: StepFields[];
-  onToggleStep: (step: PlanStep) => void;
   onEditStep: (step: PlanStep) => void;
-  onAddSuggestion: (suggestion: StepFields) => void;
   onWriteStep: () => void;
 }
 
-export function TermCard({
-  term,
-  steps,
-  suggestions,
-  onToggleStep,
-  onEditStep,
-  onAddSuggestion,
-  onWriteStep,
-}: Props) {
-  const colors = useColors();
+export function TermCard({ planId, term, steps, suggestions, onEditStep, onWriteStep }: Props) {
+  const { addStep } = useActions();
   return (
     <TapGuard contentKey={steps.length}>
       <Card style={styles.card}>
@@ -64,30 +51,7 @@ export function TermCard({
           )}
         </Row>
         {steps.map((step) => (
-          <Row key={step.id} gap={0}>
-            <Touchable
-              role="checkbox"
-              aria-label={step.text}
-              aria-checked={step.done}
-              style={[styles.line, styles.step]}
-              onPress={() => onToggleStep(step)}
-            >
-              <Icon
-                name={step.done ? "square-check" : "square"}
-                size={24}
-                color={step.done ? colors.primary : colors.inputBorder}
-              />
-              <AppText secondary={step.done} fill>
-                {isolateText(step.text)}
-              </AppText>
-            </Touchable>
-            <IconButton
-              borderless
-              icon="pencil"
-              label={text.edit(step)}
-              onPress={() => onEditStep(step)}
-            />
-          </Row>
+          <StepRow key={step.id} planId={planId} step={step} onEdit={() => onEditStep(step)} />
         ))}
         {suggestions.length > 0 && (
           <AppText variant="captionStrong" secondary>
@@ -95,17 +59,11 @@ export function TermCard({
           </AppText>
         )}
         {suggestions.map((suggestion) => (
-          <Touchable
+          <SuggestionRow
             key={suggestion.text}
-            aria-label={text.addSuggestion(suggestion)}
-            style={[styles.line, styles.suggestion, { backgroundColor: colors.background }]}
-            onPress={() => onAddSuggestion(suggestion)}
-          >
-            <Icon name="circle-plus" size={22} color={colors.primary} />
-            <AppText variant="caption" fill>
-              {suggestion.text}
-            </AppText>
-          </Touchable>
+            stepText={suggestion.text}
+            onAdd={() => addStep(planId, suggestion)}
+          />
         ))}
         <Button
           variant="text"
@@ -119,9 +77,4 @@ export function TermCard({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 8, paddingBottom: 6 },
-  line: { flexDirection: "row", alignItems: "center", gap: 10 },
-  step: { flex: 1 },
-  suggestion: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: radii.button },
-});
+const styles = StyleSheet.create({ card: { gap: 8, paddingBottom: 6 } });
