@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from "react";
 import type { OccupationFilters } from "../../domain/filters";
 import { Button } from "../../ui/Button";
 import { ChoiceGroup } from "../../ui/ChoiceGroup";
@@ -16,7 +17,8 @@ const text = {
 interface Props {
   filters: OccupationFilters;
   resultCount: number;
-  onChange: (filters: OccupationFilters) => void;
+  onChange: (changes: OccupationFilters) => void;
+  onClear: () => void;
   onClose: () => void;
 }
 
@@ -27,25 +29,35 @@ interface ChoicesProps {
 }
 
 const FilterChoices = memoizeRow(function FilterChoices({ group, value, onChange }: ChoicesProps) {
+  // The chips repaint at once, and the rest of the screen follows.
+  const [shownValue, setShownValue] = useOptimistic(value);
+
+  function selectOption(id: string | undefined): void {
+    startTransition(() => {
+      setShownValue(id);
+      onChange(id);
+    });
+  }
+
   return (
     <ChoiceGroup
       layout="chips"
       label={group.label}
       options={group.options}
-      value={value}
-      onChange={onChange}
+      value={shownValue}
+      onChange={selectOption}
     />
   );
 }, "onChange");
 
-export function FilterSheet({ filters, resultCount, onChange, onClose }: Props) {
+export function FilterSheet({ filters, resultCount, onChange, onClear, onClose }: Props) {
   return (
     <Sheet
       title={text.title}
       onClose={onClose}
       footer={
         <Row gap={8} align="stretch">
-          <Button variant="secondary" title={text.clear} onPress={() => onChange({})} />
+          <Button variant="secondary" title={text.clear} onPress={onClear} />
           <Button title={text.show(resultCount)} onPress={onClose} style={{ flex: 1 }} />
         </Row>
       }
@@ -55,7 +67,7 @@ export function FilterSheet({ filters, resultCount, onChange, onClose }: Props) 
           key={group.key}
           group={group}
           value={filters[group.key]}
-          onChange={(id) => onChange({ ...filters, [group.key]: id })}
+          onChange={(id) => onChange({ [group.key]: id })}
         />
       ))}
     </Sheet>

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useDeferredValue, useState } from "react";
 import { occupations } from "../../content/occupations";
 import { findOccupations } from "../../domain/filters";
+import type { OccupationFilters } from "../../domain/filters";
 import { Header } from "../../layout/Header";
 import { Screen } from "../../layout/Screen";
 import { useRecords } from "../../state/hooks";
@@ -10,8 +11,14 @@ import { IconButton } from "../../ui/Button";
 import { Column, Row } from "../../ui/Flex";
 import { SearchField } from "../../ui/SearchField";
 import { contentColumn } from "../../ui/theme";
+import { NotFoundScreen } from "../shared/NotFoundScreen";
 import { prepareSearch } from "../shared/prepare-search";
-import { createBrowserState, EMPTY_BROWSER_STATE, shouldShowSectorTiles } from "./browser-state";
+import {
+  areParamsValid,
+  createBrowserState,
+  EMPTY_BROWSER_STATE,
+  shouldShowSectorTiles,
+} from "./browser-state";
 import type { BrowserParams, BrowserState } from "./browser-state";
 import { BrowserResults } from "./BrowserResults";
 import { FilterChips } from "./FilterChips";
@@ -28,6 +35,10 @@ const text = {
 
 export function OccupationBrowserScreen() {
   const params = useLocalSearchParams<BrowserParams>();
+  return areParamsValid(params) ? <OccupationBrowser params={params} /> : <NotFoundScreen />;
+}
+
+function OccupationBrowser({ params }: { params: BrowserParams }) {
   const scores = useRecords((records) => findResult(records)?.scores);
   const [state, setState] = useState(() => createBrowserState(params, scores !== undefined));
   const [isFiltering, setIsFiltering] = useState(false);
@@ -44,6 +55,8 @@ export function OccupationBrowserScreen() {
   });
   const updateState = (changes: Partial<BrowserState>): void =>
     setState((current) => ({ ...current, ...changes }));
+  const updateFilters = (changes: OccupationFilters): void =>
+    setState((current) => ({ ...current, filters: { ...current.filters, ...changes } }));
 
   return (
     <Screen
@@ -92,7 +105,8 @@ export function OccupationBrowserScreen() {
         <FilterSheet
           filters={state.filters}
           resultCount={results.length}
-          onChange={(filters) => updateState({ filters })}
+          onChange={updateFilters}
+          onClear={() => updateState({ filters: {} })}
           onClose={() => setIsFiltering(false)}
         />
       )}

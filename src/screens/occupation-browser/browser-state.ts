@@ -21,7 +21,16 @@ export const EMPTY_BROWSER_STATE: BrowserState = {
 
 export type BrowserParams = Partial<Record<"preset" | "sector" | "maxLevel", string>>;
 
-/** Unknown parameter values are ignored. */
+const PRESETS = ["all", "matches", "favourites"];
+
+export function areParamsValid({ preset, sector, maxLevel }: BrowserParams): boolean {
+  return (
+    (preset === undefined || PRESETS.includes(preset)) &&
+    (sector === undefined || sectors.some(({ id }) => id === sector)) &&
+    (maxLevel === undefined || TRAINING_LENGTHS.some(({ id }) => id === maxLevel))
+  );
+}
+
 export function createBrowserState(
   { preset, sector, maxLevel }: BrowserParams,
   hasResult: boolean,
@@ -32,7 +41,7 @@ export function createBrowserState(
     onlyMatches: preset === "matches" && hasResult,
     onlyFavourites: preset === "favourites",
     filters: {
-      sector: sectors.find(({ id }) => id === sector)?.id,
+      sector,
       maxLevel: TRAINING_LENGTHS.find(({ id }) => id === maxLevel)?.id,
     },
   };
