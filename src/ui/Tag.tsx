@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "./AppText";
 import { Row } from "./Flex";
 import { radii, useColors } from "./theme";
@@ -7,11 +7,13 @@ import type { TintName } from "./theme";
 export function Tag({ label, tint = "neutral" }: { label: string; tint?: TintName }) {
   const { container, text } = useColors().tints[tint];
   return (
-    <View style={[styles.tag, { backgroundColor: container }]}>
-      <AppText variant="captionStrong" color={text}>
-        {label}
-      </AppText>
-    </View>
+    <AppText
+      variant="captionStrong"
+      color={text}
+      style={[styles.tag, { backgroundColor: container }]}
+    >
+      {label}
+    </AppText>
   );
 }
 
@@ -26,5 +28,11 @@ export function TagList({ labels, tint }: { labels: string[]; tint?: TintName })
 }
 
 const styles = StyleSheet.create({
-  tag: { maxWidth: "100%", paddingHorizontal: 8, paddingVertical: 1, borderRadius: radii.chip },
+  tag: {
+    maxWidth: "100%",
+    paddingHorizontal: 8,
+    paddingVertical: 1,
+    borderRadius: radii.chip,
+    overflow: "hidden",
+  },
 });

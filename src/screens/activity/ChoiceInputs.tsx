@@ -1,4 +1,4 @@
-import { Fragment } from "react";
+import { Fragment, useDeferredValue } from "react";
 import { getOccupation } from "../../content/occupations";
 import { toIds } from "../../domain/answers";
 import { toggleItem } from "../../domain/collections";
@@ -25,6 +25,8 @@ const text = {
 
 export function SingleChoiceInput({ question, value, onChange }: InputProps<"singleChoice">) {
   const correctOption = question.options.find(({ id }) => id === question.correctOptionId);
+  // The option repaints at once, and its feedback follows.
+  const feedbackOptionId = useDeferredValue(value);
   return (
     <>
       {question.occupationId && (
@@ -41,7 +43,7 @@ export function SingleChoiceInput({ question, value, onChange }: InputProps<"sin
               checked={id === value}
               onPress={() => onChange(id)}
             />
-            {id === value && (
+            {id === feedbackOptionId && (
               <Feedback
                 message={feedback}
                 correctLabel={correctOption?.label}

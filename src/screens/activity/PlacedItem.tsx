@@ -3,6 +3,7 @@ import type { Option } from "../../domain/content-schemas";
 import { AppText } from "../../ui/AppText";
 import { Row } from "../../ui/Flex";
 import { Icon } from "../../ui/Icon";
+import { memoizeRow } from "../../ui/memoize-row";
 import { Tag } from "../../ui/Tag";
 import { radii, useColors } from "../../ui/theme";
 import { Touchable } from "../../ui/Touchable";
@@ -17,7 +18,13 @@ interface Props {
 }
 
 /** A sorted item. Its feedback shows while it is the newest, and for as long as it is misplaced. */
-export function PlacedItem({ item, groups, groupId, isNewest, onPress }: Props) {
+export const PlacedItem = memoizeRow(function PlacedItem({
+  item,
+  groups,
+  groupId,
+  isNewest,
+  onPress,
+}: Props) {
   const { surface, tints } = useColors();
   const getGroupLabel = (id: string | undefined): string | undefined =>
     groups.find((group) => group.id === id)?.label;
@@ -41,7 +48,7 @@ export function PlacedItem({ item, groups, groupId, isNewest, onPress }: Props) 
       )}
     </Touchable>
   );
-}
+}, "onPress");
 
 const styles = StyleSheet.create({
   item: { gap: 8, justifyContent: "center", padding: 12, borderRadius: radii.button },

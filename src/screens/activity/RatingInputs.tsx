@@ -42,7 +42,6 @@ const RatingCard = memoizeRow(function RatingCard({
               key={option}
               label={`${label}: ${formatFraction(option, MAX_RATING)}`}
               title={String(option)}
-              size={String(option) === rating ? "large" : "medium"}
               checked={String(option) === rating}
               onPress={() => onChange(option)}
               style={styles.rating}

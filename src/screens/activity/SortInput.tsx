@@ -38,7 +38,7 @@ export function SortInput({ question, value, onChange }: InputProps<"sort">) {
   return (
     <>
       {currentItem && (
-        <TapGuard key={currentItem.id}>
+        <TapGuard contentKey={currentItem.id}>
           <Card>
             <Column gap={0} style={styles.item}>
               <AppText variant="caption" secondary centered>

@@ -46,7 +46,6 @@ export function ViewpointTabs({ value, grouping, onChange }: Props) {
 const styles = StyleSheet.create({
   tab: {
     minWidth: "23%",
-
     paddingTop: 10,
     paddingBottom: 6,
   },

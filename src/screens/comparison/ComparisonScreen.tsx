@@ -6,6 +6,7 @@ import { Header } from "../../layout/Header";
 import { Screen } from "../../layout/Screen";
 import { useActions, useAppState } from "../../state/hooks";
 import { Button } from "../../ui/Button";
+import { Deferred } from "../../ui/Deferred";
 import { EmptyState } from "../../ui/EmptyState";
 import { Sheet } from "../../ui/Sheet";
 import { OccupationPicker } from "../shared/OccupationPicker";
@@ -57,7 +58,7 @@ export function ComparisonScreen() {
         <EmptyState illustration="compare" title={text.singleTitle} message={text.singleMessage} />
       )}
       {canCompare && <ComparisonTable occupations={compared} />}
-      {canCompare && <DecisionCard occupations={compared} />}
+      <Deferred>{canCompare && <DecisionCard occupations={compared} />}</Deferred>
       {isPicking && (
         <Sheet hasList title={text.pickerTitle} onClose={() => setIsPicking(false)}>
           <OccupationPicker excludedIds={comparedIds} onPick={addOccupation} />

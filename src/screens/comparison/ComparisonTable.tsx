@@ -8,6 +8,7 @@ import { useRecords } from "../../state/hooks";
 import { findResult } from "../../state/selectors";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
+import { Deferred } from "../../ui/Deferred";
 import { Column, Row } from "../../ui/Flex";
 import { IconTile } from "../../ui/Icon";
 import { LabeledValue } from "../../ui/LabeledValue";
@@ -56,28 +57,30 @@ export function ComparisonTable({ occupations }: { occupations: Occupation[] }) 
           </>
         )}
       />
-      <AttributeCard
-        title={FACT_LABELS.level}
-        occupations={occupations}
-        renderValue={({ level }) =>
-          formatFacts([getLevel(level).label, getLevel(level).description])
-        }
-      />
-      <AttributeCard
-        title={FACT_LABELS.environment}
-        occupations={occupations}
-        renderValue={({ environment }) => getEnvironment(environment).label}
-      />
-      <TagsCard
-        title={FACT_LABELS.subjects}
-        occupations={occupations}
-        getLabels={getSubjectLabels}
-      />
-      <TagsCard
-        title={FACT_LABELS.skills}
-        occupations={occupations}
-        getLabels={({ skills }) => getSkillLabels(skills)}
-      />
+      <Deferred>
+        <AttributeCard
+          title={FACT_LABELS.level}
+          occupations={occupations}
+          renderValue={({ level }) =>
+            formatFacts([getLevel(level).label, getLevel(level).description])
+          }
+        />
+        <AttributeCard
+          title={FACT_LABELS.environment}
+          occupations={occupations}
+          renderValue={({ environment }) => getEnvironment(environment).label}
+        />
+        <TagsCard
+          title={FACT_LABELS.subjects}
+          occupations={occupations}
+          getLabels={getSubjectLabels}
+        />
+        <TagsCard
+          title={FACT_LABELS.skills}
+          occupations={occupations}
+          getLabels={({ skills }) => getSkillLabels(skills)}
+        />
+      </Deferred>
     </>
   );
 }

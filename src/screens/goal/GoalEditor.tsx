@@ -22,6 +22,7 @@ import { useDraft } from "../../state/use-draft";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
+import { Deferred, DeferredList } from "../../ui/Deferred";
 import { Tag } from "../../ui/Tag";
 import { TextField } from "../../ui/TextField";
 import { DraftNotice } from "../shared/DraftNotice";
@@ -127,18 +128,24 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
         <SmartChecklist goal={fields} />
       </Card>
       <Card style={{ gap: 20 }}>
-        {SMART_TEXT_PARTS.map((part) => renderField(part))}
-        <TargetDateField
-          value={fields.targetDate}
-          isMet={!unmetParts.includes("timeBound")}
-          onChange={(targetDate) => updateFields({ targetDate })}
-        />
+        <DeferredList immediateCount={2}>
+          {SMART_TEXT_PARTS.map((part) => renderField(part))}
+        </DeferredList>
+        <Deferred>
+          <TargetDateField
+            value={fields.targetDate}
+            isMet={!unmetParts.includes("timeBound")}
+            onChange={(targetDate) => updateFields({ targetDate })}
+          />
+        </Deferred>
       </Card>
-      <Card tint="primary" title={text.statement}>
-        <AppText>
-          {isBlank(fields.text) ? text.statementPlaceholder : formatGoalStatement(fields)}
-        </AppText>
-      </Card>
+      <Deferred>
+        <Card tint="primary" title={text.statement}>
+          <AppText>
+            {isBlank(fields.text) ? text.statementPlaceholder : formatGoalStatement(fields)}
+          </AppText>
+        </Card>
+      </Deferred>
     </Screen>
   );
 }
