@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 
-const MAX_BYTECODE_BYTES = 4_400_000;
+const MAX_BYTECODE_BYTES = 3_800_000;
 const NON_PRODUCTION_SOURCE = /^\/(dev|test|e2e|scripts)\/|^\/src\/.*\.test\./;
 
 function findProblems(platform: string): string[] {

@@ -1,6 +1,7 @@
 import { createOccupation } from "../../test/builders";
 import { getIds } from "../../test/content-checks";
 import { searchOccupations } from "./search";
+import { extendSearchIndex } from "./search-index";
 
 // A sample catalog, so that editing the content cannot change these results.
 const occupations = [
@@ -90,4 +91,10 @@ test("does not reuse the index of another catalog", () => {
   searchIds("ممرض");
   const otherCatalog = [createOccupation("other", { name: "ممرض" })];
   expect(searchOccupations(otherCatalog, "ممرض")).toEqual(otherCatalog);
+});
+
+test("a search completes a partly built index", () => {
+  const catalog = [...occupations];
+  extendSearchIndex(catalog, 2);
+  expect(getIds(searchOccupations(catalog, "طبيب"))).toEqual(["doctor", "dentist", "assistant"]);
 });
