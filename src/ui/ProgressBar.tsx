@@ -28,7 +28,18 @@ export function ProgressBar({
 }: Props) {
   const colors = useColors();
   const percent = (100 * value) / max;
-  const Fill = animated ? AnimatedFill : StaticFill;
+  // SVG coordinates are not mirrored under RTL, so the fill is placed at the right edge.
+  const fill = (
+    <Svg width="100%" height={height}>
+      <Rect
+        x={`${100 - percent}%`}
+        width={`${percent}%`}
+        height={height}
+        rx={height / 2}
+        fill={colors.tints[tint].solid}
+      />
+    </Svg>
+  );
   const accessibilityProps = label
     ? ({
         accessible: true,
@@ -51,34 +62,19 @@ export function ProgressBar({
         },
       ]}
     >
-      {value > 0 && (
-        <Fill percent={percent}>
-          <Svg width="100%" height={height}>
-            <Rect width="100%" height={height} rx={height / 2} fill={colors.tints[tint].solid} />
-          </Svg>
-        </Fill>
-      )}
+      {value > 0 && (animated ? <AnimatedFill percent={percent}>{fill}</AnimatedFill> : fill)}
     </View>
   );
 }
 
-interface FillProps {
-  percent: number;
-  children: ReactNode;
-}
-
-function StaticFill({ percent, children }: FillProps) {
-  return <View style={{ width: `${percent}%` }}>{children}</View>;
-}
-
 /** The native driver cannot animate a width, so the fill has its final width and is scaled. */
-function AnimatedFill({ percent, children }: FillProps) {
+function AnimatedFill({ percent, children }: { percent: number; children: ReactNode }) {
   const scaleX = useAnimatedNumber(0, percent).interpolate({
     inputRange: [0, percent],
     outputRange: [0, 1],
   });
   return (
-    <Animated.View style={[styles.animatedFill, { width: `${percent}%`, transform: [{ scaleX }] }]}>
+    <Animated.View style={[styles.animatedFill, { transform: [{ scaleX }] }]}>
       {children}
     </Animated.View>
   );
@@ -86,6 +82,5 @@ function AnimatedFill({ percent, children }: FillProps) {
 
 const styles = StyleSheet.create({
   track: { alignSelf: "stretch", overflow: "hidden" },
-  // Transforms are not mirrored under RTL.
   animatedFill: { transformOrigin: "right" },
 });

@@ -128,7 +128,7 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
         <SmartChecklist goal={fields} />
       </Card>
       <Card style={{ gap: 20 }}>
-        <DeferredList immediateCount={2}>
+        <DeferredList immediateCount={3}>
           {SMART_TEXT_PARTS.map((part) => renderField(part))}
         </DeferredList>
         <Deferred>
