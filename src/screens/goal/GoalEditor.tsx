@@ -1,17 +1,11 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import type { ReactElement } from "react";
 import { getGoalDraftId } from "../../domain/drafts";
-import {
-  getGoalFields,
-  getUnmetParts,
-  isGoalValid,
-  SMART_PARTS,
-  SMART_TEXT_PARTS,
-} from "../../domain/goals";
+import { getGoalFields, getUnmetParts, isGoalValid, SMART_TEXT_PARTS } from "../../domain/goals";
 import type { SmartPart } from "../../domain/goals";
 import { LIMITS } from "../../domain/records";
 import type { Goal } from "../../domain/records";
-import { formatCommaList, formatFraction } from "../../i18n/format";
+import { formatCommaList } from "../../i18n/format";
 import { isBlank } from "../../i18n/normalize";
 import { Header } from "../../layout/Header";
 import { closeScreen } from "../../layout/navigation";
@@ -19,25 +13,20 @@ import { Screen } from "../../layout/Screen";
 import { useServices } from "../../services/services";
 import { useActions } from "../../state/hooks";
 import { useDraft } from "../../state/use-draft";
-import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Deferred, DeferredList } from "../../ui/Deferred";
-import { Tag } from "../../ui/Tag";
 import { TextField } from "../../ui/TextField";
 import { DraftNotice } from "../shared/DraftNotice";
-import { formatGoalStatement } from "../shared/goal-text";
 import { SMART_LABELS } from "../shared/labels";
 import { SmartChecklist } from "../shared/SmartChecklist";
+import { GoalStatement, MetPartCount } from "./GoalFeedback";
 import { TargetDateField } from "./TargetDateField";
 
 const text = {
   newTitle: "هدف جديد",
   editTitle: "تعديل الهدف",
-  metCount: (count: number): string => formatFraction(count, SMART_PARTS.length),
   textMissing: "أكتب هدفي أولًا.",
-  statement: "هدفي في جملة واحدة",
-  statementPlaceholder: "تظهر الجملة هنا حين أكتب هدفي.",
   save: "أحفظ الهدف",
   saved: "حُفظ الهدف",
   savedWithWarning: (parts: SmartPart[]): string =>
@@ -81,6 +70,8 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
   );
   const [submitCount, setSubmitCount] = useState(0);
   const unmetParts = getUnmetParts(fields, getNow());
+  // A field repaints at once, and the feedback on the whole goal follows.
+  const deferredFields = useDeferredValue(fields);
 
   function submitGoal(): void {
     if (!isGoalValid(fields)) return setSubmitCount(submitCount + 1);
@@ -111,10 +102,7 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
     <Screen
       header={
         <Header title={goal ? text.editTitle : text.newTitle}>
-          <Tag
-            tint={unmetParts.length === 0 ? "green" : "neutral"}
-            label={text.metCount(SMART_PARTS.length - unmetParts.length)}
-          />
+          <MetPartCount goal={deferredFields} />
         </Header>
       }
       footer={<Button title={text.save} onPress={submitGoal} />}
@@ -125,7 +113,7 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
           "text",
           submitCount > 0 && isBlank(fields.text) ? text.textMissing : undefined,
         )}
-        <SmartChecklist goal={fields} />
+        <SmartChecklist goal={deferredFields} />
       </Card>
       <Card style={{ gap: 20 }}>
         <DeferredList immediateCount={3}>
@@ -140,11 +128,7 @@ export function GoalEditor({ goal }: { goal?: Goal }) {
         </Deferred>
       </Card>
       <Deferred>
-        <Card tint="primary" title={text.statement}>
-          <AppText>
-            {isBlank(fields.text) ? text.statementPlaceholder : formatGoalStatement(fields)}
-          </AppText>
-        </Card>
+        <GoalStatement goal={deferredFields} />
       </Deferred>
     </Screen>
   );
