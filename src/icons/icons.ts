@@ -1,4 +1,5 @@
 // Each icon is imported by subpath: the package root would add every icon to the bundle.
+// Only its shape data is used, which icon-path.ts converts.
 import { __iconData as AmbulanceIcon } from "lucide-react-native/icons/ambulance";
 import { __iconData as AmphoraIcon } from "lucide-react-native/icons/amphora";
 import { __iconData as AppleIcon } from "lucide-react-native/icons/apple";
