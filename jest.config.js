@@ -13,7 +13,6 @@ function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
-    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     testMatch: ["<rootDir>/{src,test}/**/*.test.{ts,tsx}"],
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [`node_modules/(?!${TRANSPILED_PACKAGES.join("|")})`],
